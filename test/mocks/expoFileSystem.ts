@@ -155,6 +155,10 @@ export class File extends Entry {
     return Buffer.from(readBytes(this.path)).toString();
   }
 
+  async base64(): Promise<string> {
+    return Buffer.from(readBytes(this.path)).toString('base64');
+  }
+
   open(mode = FileMode.ReadWrite): FileHandle {
     return new FileHandle(this.path, mode);
   }
