@@ -4,6 +4,7 @@ import { createDraftStorage } from '@/storage/draftStorage';
 
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
+import { createFakeFiles, type FakeFiles } from './fakeFiles';
 import { createFakePhotoPicker, type FakePhotoPicker } from './fakePhotoPicker';
 import { createFakePhotoStorage, type FakePhotoStorage } from './fakePhotoStorage';
 import { createFakeReminders, type FakeReminders } from './fakeReminders';
@@ -16,6 +17,7 @@ export interface FakeServices extends Services {
   reminders: FakeReminders;
   photoPicker: FakePhotoPicker;
   photoStorage: FakePhotoStorage;
+  files: FakeFiles;
   trackingPrompt: FakeTrackingPrompt;
   device: FakeDevice;
 }
@@ -28,6 +30,7 @@ export function createFakeServices(ledger?: Ledger): FakeServices {
     reminders: createFakeReminders(),
     photoPicker: createFakePhotoPicker(),
     photoStorage: createFakePhotoStorage(),
+    files: createFakeFiles(),
     trackingPrompt: createFakeTrackingPrompt(),
     device: createFakeDevice(),
     DateTimePicker: FakeDateTimePicker,

@@ -7,6 +7,7 @@ import { createPagedRepository } from '@/storage/pagedRepository';
 
 import { createDevice } from './device';
 import { DialogDateTimePicker } from './DialogDateTimePicker';
+import { createFiles } from './files';
 import { InlineDateTimePicker } from './InlineDateTimePicker';
 import { createPhotoPicker } from './photoPicker';
 import { createPhotoStorage } from './photoStorage';
@@ -20,6 +21,7 @@ export function createDeviceServices(): Services {
     reminders: createReminders(AsyncStorage),
     photoPicker: createPhotoPicker(),
     photoStorage: createPhotoStorage(),
+    files: createFiles(),
     trackingPrompt: createTrackingPrompt(),
     device: createDevice(),
     DateTimePicker: Platform.OS === 'android' ? DialogDateTimePicker : InlineDateTimePicker,

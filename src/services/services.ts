@@ -3,6 +3,7 @@ import type { LedgerRepository } from '@/storage/ledgerRepository';
 
 import type { DateTimePicker } from './dateTimePicker';
 import type { Device, TrackingPrompt } from './device';
+import type { Files } from './files';
 import type { PhotoPicker, PhotoStorage } from './photos';
 import type { Reminders } from './reminders';
 
@@ -13,6 +14,7 @@ export interface Services {
   reminders: Reminders;
   photoPicker: PhotoPicker;
   photoStorage: PhotoStorage;
+  files: Files;
   trackingPrompt: TrackingPrompt;
   device: Device;
   DateTimePicker: DateTimePicker;
