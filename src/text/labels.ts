@@ -1,3 +1,4 @@
+import type { Verdict } from '@/domain/cost';
 import type { Material, PieceKind, Step, StepKind } from '@/domain/schema';
 
 export const PIECE_KIND_LABELS: Record<PieceKind, string> = {
@@ -32,3 +33,9 @@ export const MATERIAL_LABELS: Record<Material, string> = {
 export function formatReminderMessage(pieceName: string, stepKind: StepKind): string {
   return `${pieceName}: ${STEP_LABELS[stepKind]} ready to come out of the curing box`;
 }
+
+export const VERDICT_LABELS: Record<Verdict, string> = {
+  worthMending: 'Worth mending',
+  costsMoreThanNew: 'Costs more than new',
+  noReplacementPrice: 'No replacement price',
+};
