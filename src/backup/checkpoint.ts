@@ -1,0 +1,29 @@
+const YIELD_INTERVAL_MS = 50;
+
+export interface TaskOptions {
+  /** Aborting makes the task clean up and reject. */
+  signal?: AbortSignal;
+  /** Receives a fraction from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+/** Rejects once the task is aborted. Without `fraction`, the reported progress is unchanged. */
+export type Checkpoint = (fraction?: number) => Promise<void>;
+
+/**
+ * File handles and checksums are synchronous, so a task that awaited only them would never let a
+ * render or a tap on Cancel through. A checkpoint returns to the event loop at intervals.
+ */
+export function createCheckpoint({ signal, onProgress }: TaskOptions): Checkpoint {
+  let lastYieldTime = -Infinity;
+  let progress = 0;
+  return async (fraction = progress) => {
+    progress = fraction;
+    if (performance.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
+      onProgress?.(progress);
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      lastYieldTime = performance.now();
+    }
+    if (signal?.aborted) throw new Error('The task was aborted through its signal');
+  };
+}

@@ -1,0 +1,61 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+import type { Ledger } from '@/domain/schema';
+import type { ShareableFile } from '@/services/files';
+import type { Services } from '@/services/services';
+
+import { assertWithinLimit } from './BackupError';
+import { createCheckpoint, type TaskOptions } from './checkpoint';
+import { encodeLedgerDocument, LEDGER_ENTRY_NAME } from './ledgerDocument';
+import { listLedgerPhotoPaths } from './photoPaths';
+import { createZipWriter } from './zip/zipWriter';
+
+export interface PreparedBackup {
+  file: ShareableFile;
+  photoCount: number;
+  /** Photos that the ledger references and the phone no longer has. */
+  missingPhotoCount: number;
+}
+
+/** Holds one photo in memory at a time. A failure or an abort leaves no file behind. */
+export async function createBackup(
+  ledger: Ledger,
+  now: Date,
+  { files, photoStorage }: Pick<Services, 'files' | 'photoStorage'>,
+  options: TaskOptions = {},
+): Promise<PreparedBackup> {
+  const checkpoint = createCheckpoint(options);
+  await checkpoint(0);
+  const photoPaths = listLedgerPhotoPaths(ledger);
+  assertWithinLimit('entryCount', photoPaths.length + 1);
+  const ledgerBytes = encodeLedgerDocument({ createdAt: now.toISOString(), ledger });
+  assertWithinLimit('ledgerBytes', ledgerBytes.length);
+
+  const baseName = `Kintsugi backup ${lightFormat(now, 'yyyy-MM-dd HHmm')}`;
+  const output = files.createOutputFile(baseName, 'zip');
+  let archiveSize = 0;
+  const zip = createZipWriter((bytes) => {
+    archiveSize += bytes.length;
+    assertWithinLimit('archiveBytes', archiveSize);
+    output.write(bytes);
+  });
+
+  try {
+    zip.addEntry(LEDGER_ENTRY_NAME, ledgerBytes);
+    let photoCount = 0;
+    for (const [index, photoPath] of photoPaths.entries()) {
+      await checkpoint(index / photoPaths.length);
+      const bytes = await photoStorage.readPhoto(photoPath);
+      if (bytes === null) continue;
+      assertWithinLimit('photoBytes', bytes.length);
+      zip.addEntry(photoPath, bytes);
+      photoCount += 1;
+    }
+    await checkpoint(1);
+    zip.end();
+    return { file: output.finish(), photoCount, missingPhotoCount: photoPaths.length - photoCount };
+  } catch (error) {
+    output.discard();
+    throw error;
+  }
+}
