@@ -1,0 +1,44 @@
+import type { PickPhotoResult } from '@/services/photos';
+import type { Reminders } from '@/services/reminders';
+import type { Services } from '@/services/services';
+import { formatReminderMessage } from '@/text/labels';
+
+import { createBrowserFiles } from '../fakes/browserFiles';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { createFakePhotoPicker } from '../fakes/fakePhotoPicker';
+import { createFakeReminders } from '../fakes/fakeReminders';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { chooseFile } from './chooseFile';
+import { createPreviewStorage } from './createPreviewStorage';
+import { showNotificationBanner } from './notificationBanner';
+import type { PreviewParameters } from './parameters';
+
+async function choosePhoto(): Promise<PickPhotoResult> {
+  const file = await chooseFile('image/*');
+  if (file === null) return { status: 'cancelled' };
+  return { status: 'picked', temporaryUri: URL.createObjectURL(file) };
+}
+
+function createPreviewReminders(parameters: PreviewParameters): Reminders {
+  const reminders = createFakeReminders({
+    permissionStatus: parameters.notifications,
+    reminderDelaySeconds: parameters.reminderDelaySeconds,
+    onFire({ id, pieceName, stepKind }) {
+      const message = formatReminderMessage(pieceName, stepKind);
+      showNotificationBanner(message, () => reminders.tapReminder(id));
+    },
+  });
+  return reminders;
+}
+
+/** The fakes, with a browser implementation wherever a person needs to see or keep the result. */
+export async function createPreviewServices(parameters: PreviewParameters): Promise<Services> {
+  return {
+    ...createFakeServices(),
+    ...(await createPreviewStorage(parameters)),
+    reminders: createPreviewReminders(parameters),
+    photoPicker: createFakePhotoPicker({ cameraPermissionStatus: parameters.camera, choosePhoto }),
+    files: createBrowserFiles(),
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}
