@@ -1,8 +1,9 @@
 /** Renders the PNG files in assets/icons from the drawings in assets/icons/source. */
 import { chromium } from '@playwright/test';
-import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
+import { getLaunchOptions } from '../e2e/support/browser';
 
 interface Icon {
   fileName: string;
@@ -50,8 +51,7 @@ function createHtml({ size, background = 'none', drawing }: Icon): string {
 }
 
 async function generateIcons(): Promise<void> {
-  const executablePath = execSync('command -v chromium', { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(getLaunchOptions());
   try {
     const page = await browser.newPage();
     for (const icon of ICONS) {

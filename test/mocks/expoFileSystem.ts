@@ -219,22 +219,16 @@ export const Paths = {
   get cache(): Directory {
     return new Directory(containerPath, 'Caches');
   },
-  availableDiskSpace: 0,
 };
 
 export const mockFileSystem = {
   reset(): void {
-    for (const collection of [files, directories, failingOperations, openHandles]) {
-      collection.clear();
-    }
+    [files, directories, failingOperations, openHandles].forEach((values) => values.clear());
     containerPath = '/containers/original';
-    Paths.availableDiskSpace = 64 * 1024 ** 3;
     Paths.document.create({ intermediates: true });
     Paths.cache.create();
   },
-  failNext(operation: Operation): void {
-    failingOperations.add(operation);
-  },
+  failNext: (operation: Operation): void => void failingOperations.add(operation),
   listFileUris: (): string[] => [...files.keys()].map((path) => `file://${path}`),
   getOpenHandleCount: (): number => openHandles.size,
   /** Changes the container's absolute path and keeps its contents, as an iOS app update does. */
