@@ -5,12 +5,12 @@ export const NOTES_WIDTH = 65;
 export const NOTES_LINE_HEIGHT = 1.45;
 
 /** The height that the figures and the notes share under a one-line title, without costs. */
-const FLEXIBLE_HEIGHT = 78;
+const FLEXIBLE_HEIGHT = 85;
 const COSTS_HEIGHT = 8;
 const HEADER_WIDTH = 82;
 const SUBTITLE_FONT_SIZE = 1.8;
 const MINIMUM_FIGURE_HEIGHT = 19;
-const MAXIMUM_FIGURE_HEIGHT = 38;
+const MAXIMUM_FIGURE_HEIGHT = 40;
 /** A step's name and date take this height, however short its notes are. */
 const MINIMUM_STEP_HEIGHT = 4.4;
 /** Largest first: about 10.5, 9 and 7.5 pt on A4. */
