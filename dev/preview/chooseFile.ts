@@ -1,5 +1,5 @@
 /** Opens the browser's file chooser. Resolves to null when it is cancelled. */
-export function chooseFile(accept: string): Promise<File | null> {
+export function chooseFile(accept = ''): Promise<File | null> {
   return new Promise((resolve) => {
     const input = document.createElement('input');
     input.type = 'file';

@@ -3,11 +3,11 @@ import type { Reminders } from '@/services/reminders';
 import type { Services } from '@/services/services';
 import { formatReminderMessage } from '@/text/labels';
 
-import { createBrowserFiles } from '../fakes/browserFiles';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createFakePhotoPicker } from '../fakes/fakePhotoPicker';
 import { createFakeReminders } from '../fakes/fakeReminders';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { createBrowserFiles } from './browserFiles';
 import { chooseFile } from './chooseFile';
 import { createPreviewStorage } from './createPreviewStorage';
 import { showNotificationBanner } from './notificationBanner';

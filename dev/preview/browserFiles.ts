@@ -1,5 +1,7 @@
 import { MIME_TYPES, type Files, type PickedFile, type ShareableFile } from '@/services/files';
 
+import { chooseFile } from './chooseFile';
+
 function createDownload(fileName: string, blob: Blob): ShareableFile {
   return {
     async share() {
@@ -41,13 +43,9 @@ export function createBrowserFiles(): Files {
     printToPdf: async (baseName, { html }) =>
       createDownload(`${baseName}.html`, new Blob([html], { type: 'text/html' })),
 
-    pickFile: () =>
-      new Promise((resolve) => {
-        const input = document.createElement('input');
-        input.type = 'file';
-        input.onchange = () => resolve(input.files?.[0] ? createPickedFile(input.files[0]) : null);
-        input.oncancel = () => resolve(null);
-        input.click();
-      }),
+    async pickFile() {
+      const file = await chooseFile();
+      return file && createPickedFile(file);
+    },
   };
 }
