@@ -15,7 +15,8 @@ export const COLLECTION_NAMES = [
 
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
 
-/** 20 repairs have 100 steps. Paging by repair keeps an edit from shifting later pages. */
+// Page sizes are part of the stored format: a loaded page is reused by its index.
+// 20 repairs have 100 steps. Paging by repair keeps an edit from shifting later pages.
 const REPAIRS_PER_PAGE = 20;
 const ROWS_PER_PAGE = 100;
 

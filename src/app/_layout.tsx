@@ -1,0 +1,5 @@
+export { RenderErrorScreen as ErrorBoundary } from '@/features/launch/RenderErrorScreen';
+export { RootLayout as default } from '@/features/launch/RootLayout';
+
+/** Puts the tabs under a screen that a link opens, so that Back has somewhere to go. */
+export const unstable_settings = { anchor: '(tabs)' };

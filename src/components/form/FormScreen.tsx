@@ -1,0 +1,80 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { EqualColumns } from '@/components/ui/EqualColumns';
+import { Notice } from '@/components/ui/Notice';
+
+import { DiscardDialog } from './DiscardDialog';
+import type { LedgerForm } from './useLedgerForm';
+
+export interface FormActionsProps<Values extends FieldValues, Output> {
+  form: LedgerForm<Values, Output>;
+  onSave: () => void;
+  /** A button beside Save. */
+  secondaryAction?: ReactNode;
+}
+
+export function FormActions<Values extends FieldValues, Output>({
+  form,
+  onSave,
+  secondaryAction,
+}: FormActionsProps<Values, Output>): ReactElement {
+  return (
+    <>
+      {form.saveErrorMessage ? <Notice tone="error" message={form.saveErrorMessage} /> : null}
+      <EqualColumns minimumWidth={60}>
+        {secondaryAction}
+        <Button variant="primary" title="Save" onPress={onSave} />
+      </EqualColumns>
+    </>
+  );
+}
+
+/** Asks before unsaved changes are left by button, swipe or Android back. */
+function LeaveGuard<Values extends FieldValues, Output>({
+  form,
+}: {
+  form: LedgerForm<Values, Output>;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const { isDirty } = useFormState({ control: form.control });
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  usePreventRemove(isDirty && !form.isSaved, ({ data }) => setBlockedAction(data.action));
+
+  if (!blockedAction) return null;
+  return (
+    <DiscardDialog
+      onKeepEditing={() => setBlockedAction(undefined)}
+      onDiscard={() => {
+        setBlockedAction(undefined);
+        navigation.dispatch(blockedAction);
+      }}
+    />
+  );
+}
+
+interface FormScreenProps<Values extends FieldValues, Output> extends FormActionsProps<
+  Values,
+  Output
+> {
+  header: ReactNode;
+  /** A ScreenScrollView or a ScreenList. */
+  children: ReactNode;
+}
+
+export function FormScreen<Values extends FieldValues, Output>({
+  header,
+  children,
+  ...actionProps
+}: FormScreenProps<Values, Output>): ReactElement {
+  return (
+    <Screen header={header} footer={<FormActions {...actionProps} />}>
+      {children}
+      <LeaveGuard form={actionProps.form} />
+    </Screen>
+  );
+}

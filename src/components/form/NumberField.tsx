@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+
+import { Field } from '@/components/ui/Field';
+import { Input, type InputProps } from '@/components/ui/Input';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { NumberFieldValue } from '@/text/fieldSchemas';
+
+import type { FormFieldProps } from './fieldProps';
+
+interface NumberInputProps extends Omit<InputProps, 'value'> {
+  value: NumberFieldValue;
+  /** Shows the currency symbol before the number. */
+  isMoney?: boolean;
+}
+
+export function NumberInput({ value, isMoney, ...props }: NumberInputProps): ReactElement {
+  const formatter = useFormatter();
+  return (
+    <Input
+      inputMode="decimal"
+      selectTextOnFocus
+      prefix={isMoney ? formatter.currencySymbol : undefined}
+      value={typeof value === 'number' ? formatter.formatInputNumber(value) : (value ?? '')}
+      {...props}
+    />
+  );
+}
+
+export function NumberField<Values extends FieldValues, Output>({
+  control,
+  name,
+  title,
+  hint,
+  ...inputProps
+}: FormFieldProps<Values, Output> & Omit<NumberInputProps, 'value'>): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <Field title={title ?? inputProps.label} hint={hint} error={error?.message}>
+      <NumberInput
+        ref={ref}
+        value={value}
+        onChangeText={onChange}
+        hasError={Boolean(error)}
+        {...inputProps}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { TextColor } from '@/theme/palettes';
+import { getMaximumFontScale, typography, type TextVariant } from '@/theme/typography';
+import { useTheme } from '@/theme/useTheme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  align?: 'center' | 'right';
+}
+
+/** Shrinks inside a row, so that long text wraps instead of overflowing. */
+const WRAPPING_STYLE = { flexShrink: 1, minWidth: 0 };
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={getMaximumFontScale(variant)}
+      style={[
+        typography[variant],
+        WRAPPING_STYLE,
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

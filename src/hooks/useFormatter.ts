@@ -1,0 +1,11 @@
+import { createContext, use } from 'react';
+
+import type { Formatter } from '@/text/formatter';
+
+export const FormatterContext = createContext<Formatter | null>(null);
+
+export function useFormatter(): Formatter {
+  const formatter = use(FormatterContext);
+  if (formatter === null) throw new Error('useFormatter requires a FormatterContext provider');
+  return formatter;
+}

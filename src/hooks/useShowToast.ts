@@ -1,0 +1,11 @@
+import { useToastStore, type Toast } from '@/state/toastStore';
+
+import { playHaptic } from './haptics';
+
+export function useShowToast(): (toast: Toast) => void {
+  const store = useToastStore();
+  return (toast) => {
+    playHaptic(toast.tone);
+    store.setState({ toast });
+  };
+}

@@ -1,0 +1,28 @@
+import { createContext, use } from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface Toast {
+  message: string;
+  tone: 'success' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+interface ToastState {
+  toast: Toast | null;
+  /** Every focused screen and open sheet, in order of appearance. The last shows the toast. */
+  outletIds: readonly string[];
+}
+
+export type ToastStore = StoreApi<ToastState>;
+
+export function createToastStore(): ToastStore {
+  return createStore<ToastState>(() => ({ toast: null, outletIds: [] }));
+}
+
+export const ToastStoreContext = createContext<ToastStore | null>(null);
+
+export function useToastStore(): ToastStore {
+  const store = use(ToastStoreContext);
+  if (store === null) throw new Error('useToastStore requires a ToastStoreContext provider');
+  return store;
+}
