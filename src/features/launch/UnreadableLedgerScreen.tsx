@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { RecoveryActions } from '@/components/backup/RecoveryActions';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Button } from '@/components/ui/Button';
@@ -44,6 +45,7 @@ export function UnreadableLedgerScreen({
             disabled={retryState === 'running'}
             onPress={retryLoad}
           />
+          <RecoveryActions />
         </EmptyState>
       </ScreenScrollView>
     </Screen>
