@@ -7,20 +7,23 @@ export interface TaskOptions {
   onProgress?: (fraction: number) => void;
 }
 
-/** Rejects once the task is aborted. Without `fraction`, the reported progress is unchanged. */
-export type Checkpoint = (fraction?: number) => Promise<void>;
+/** Adds `amount` to the completed work, and rejects once the task is aborted. */
+export type Checkpoint = (amount?: number) => Promise<void>;
 
 /**
  * File handles and checksums are synchronous, so a task that awaited only them would never let a
  * render or a tap on Cancel through. A checkpoint returns to the event loop at intervals.
  */
-export function createCheckpoint({ signal, onProgress }: TaskOptions): Checkpoint {
+export function createCheckpoint(
+  { signal, onProgress }: TaskOptions,
+  totalAmount: number,
+): Checkpoint {
   let lastYieldTime = -Infinity;
-  let progress = 0;
-  return async (fraction = progress) => {
-    progress = fraction;
+  let completedAmount = 0;
+  return async (amount = 0) => {
+    completedAmount += amount;
     if (performance.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
-      onProgress?.(progress);
+      onProgress?.(Math.min(1, completedAmount / (totalAmount || 1)));
       await new Promise((resolve) => setTimeout(resolve, 0));
       lastYieldTime = performance.now();
     }

@@ -24,9 +24,9 @@ export async function createBackup(
   { files, photoStorage }: Pick<Services, 'files' | 'photoStorage'>,
   options: TaskOptions = {},
 ): Promise<PreparedBackup> {
-  const checkpoint = createCheckpoint(options);
-  await checkpoint(0);
   const photoPaths = listLedgerPhotoPaths(ledger);
+  const checkpoint = createCheckpoint(options, photoPaths.length);
+  await checkpoint();
   assertWithinLimit('entryCount', photoPaths.length + 1);
   const ledgerBytes = encodeLedgerDocument({ createdAt: now.toISOString(), ledger });
   assertWithinLimit('ledgerBytes', ledgerBytes.length);
@@ -43,15 +43,15 @@ export async function createBackup(
   try {
     zip.addEntry(LEDGER_ENTRY_NAME, ledgerBytes);
     let photoCount = 0;
-    for (const [index, photoPath] of photoPaths.entries()) {
-      await checkpoint(index / photoPaths.length);
+    for (const photoPath of photoPaths) {
+      await checkpoint(1);
       const bytes = await photoStorage.readPhoto(photoPath);
       if (bytes === null) continue;
       assertWithinLimit('photoBytes', bytes.length);
       zip.addEntry(photoPath, bytes);
       photoCount += 1;
     }
-    await checkpoint(1);
+    await checkpoint();
     zip.end();
     return { file: output.finish(), photoCount, missingPhotoCount: photoPaths.length - photoCount };
   } catch (error) {

@@ -54,8 +54,7 @@ async function selectIntactEntries(
   checkpoint: Checkpoint,
 ): Promise<Map<string, ZipEntry>> {
   const intactEntries = new Map<string, ZipEntry>();
-  for (const [index, [photoPath, entry]] of [...photoEntries].entries()) {
-    await checkpoint(index / photoEntries.size);
+  for (const [photoPath, entry] of photoEntries) {
     try {
       await readZipEntry(file, entry, checkpoint);
       intactEntries.set(photoPath, entry);
@@ -85,7 +84,7 @@ async function validateBackup(
   const missingPaths = photoPaths.filter(
     (photoPath) => !photoEntries.has(photoPath) && !storedPaths.has(photoPath),
   );
-  await checkpoint(1);
+  await checkpoint();
   return { ...document, file, photoEntries, missingPhotoCount: missingPaths.length };
 }
 
@@ -95,12 +94,10 @@ export async function openBackup(
   photoStorage: PhotoStorage,
   options: TaskOptions = {},
 ): Promise<Backup> {
-  const checkpoint = createCheckpoint(options);
   assertWithinLimit('archiveBytes', pickedFile.size ?? 0);
-  await checkpoint(0);
   const file = await pickedFile.open();
   try {
-    return await validateBackup(file, photoStorage, checkpoint);
+    return await validateBackup(file, photoStorage, createCheckpoint(options, file.size));
   } catch (error) {
     file.close();
     throw error;

@@ -32,12 +32,15 @@ export async function restoreBackup(
   { photoStorage, device, trackingAsked, commitLedger }: RestoreTarget,
   options: TaskOptions = {},
 ): Promise<void> {
-  const checkpoint = createCheckpoint(options);
+  const totalSize = [...backup.photoEntries.values()].reduce(
+    (total, entry) => total + entry.compressedSize,
+    0,
+  );
+  const checkpoint = createCheckpoint(options, totalSize);
   const writtenPaths: string[] = [];
   const newPaths = new Map<string, string>();
   try {
-    for (const [index, [photoPath, entry]] of [...backup.photoEntries].entries()) {
-      await checkpoint(index / backup.photoEntries.size);
+    for (const [photoPath, entry] of backup.photoEntries) {
       const bytes = await readZipEntry(backup.file, entry, checkpoint);
       const storedBytes = await photoStorage.readPhoto(photoPath);
       if (storedBytes && areBytesEqual(storedBytes, bytes)) continue;
@@ -46,7 +49,7 @@ export async function restoreBackup(
       writtenPaths.push(destinationPath);
       newPaths.set(photoPath, destinationPath);
     }
-    await checkpoint(1);
+    await checkpoint();
     const settings = { ...backup.ledger.settings, trackingAsked, lastBackupAt: backup.createdAt };
     await commitLedger({ ...replacePhotoPaths(backup.ledger, newPaths), settings });
   } catch (error) {

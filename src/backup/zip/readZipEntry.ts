@@ -24,7 +24,7 @@ async function findDataOffset(file: InputFile, { headerOffset }: ZipEntry): Prom
 /**
  * Resolves to the entry's content after checking its size and CRC. It allocates `entry.size`
  * bytes and stops at the first chunk that exceeds them, so the caller's limit on `entry.size` also
- * holds for an entry that understates its size.
+ * holds for an entry that understates its size. `checkpoint` receives the count of bytes read.
  */
 export async function readZipEntry(
   file: InputFile,
@@ -49,8 +49,8 @@ export async function readZipEntry(
   const inflater = entry.compressionMethod === DEFLATE_METHOD ? new Inflate(appendContent) : null;
 
   for (let offset = 0; offset < entry.compressedSize; offset += CHUNK_SIZE) {
-    await checkpoint();
     const length = Math.min(CHUNK_SIZE, entry.compressedSize - offset);
+    await checkpoint(length);
     const view = await readRange(file, dataOffset + offset, length);
     const chunk = new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
     try {

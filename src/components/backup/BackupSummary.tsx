@@ -15,14 +15,14 @@ export function formatContents({ repairs, jars }: Ledger, photoCount: number): s
   return [
     formatCount(repairs.length, 'piece'),
     formatCount(jars.length, 'jar'),
-    formatCount(photoCount, 'photo'),
+    photoCount === 0 ? 'no photos' : formatCount(photoCount, 'photo'),
   ].join(', ');
 }
 
 function describeReplacedData(ledger: Ledger | null): string {
   if (ledger === null) return "The ledger that couldn't be opened";
-  if (ledger.repairs.length + ledger.jars.length === 0) return 'An empty ledger and your settings';
-  return `${formatContents(ledger, listLedgerPhotoPaths(ledger).length)} and your settings`;
+  if (ledger.repairs.length + ledger.jars.length === 0) return 'Your settings; the ledger is empty';
+  return `Your settings, ${formatContents(ledger, listLedgerPhotoPaths(ledger).length)}`;
 }
 
 interface BackupSummaryProps {

@@ -45,14 +45,14 @@ export function BackupSection(): ReactElement {
         <ListRow
           leading={<RowIcon name="arrow-undo-outline" />}
           title="Restore a backup"
-          subtitle="Replaces the ledger on this phone"
+          subtitle="Replaces this phone's ledger"
           trailing={<Chevron />}
           onPress={restoreBackup}
         />
         <ListRow
           leading={<RowIcon name="grid-outline" />}
           title="Export to spreadsheet"
-          subtitle="A CSV file with a row for each piece"
+          subtitle="A CSV file, one row per piece"
           trailing={<Chevron />}
           onPress={() => task.runTask(shareSpreadsheet, describeExportFailure)}
         />

@@ -21,7 +21,7 @@ export function useSaveBackup({ runTask }: FileTask): () => Promise<void> {
     // The share sheet waits for a tap: iOS cannot present it over a dialog that is still opening.
     await requestConfirmation({
       title: 'Your backup is ready',
-      message: `It holds ${formatContents(ledger, backup.photoCount)} and your settings. Share it to a drive, an email or a computer, so that it outlasts this phone.`,
+      message: `It holds ${formatContents(ledger, backup.photoCount)}. Keep it somewhere other than this phone, such as a cloud drive or a computer.`,
       details: backup.missingPhotoCount > 0 && (
         <Notice
           tone="warning"
