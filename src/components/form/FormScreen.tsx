@@ -43,7 +43,7 @@ function LeaveGuard<Values extends FieldValues, Output>({
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(isDirty && !form.isSaved, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isDirty && !form.isClosing, ({ data }) => setBlockedAction(data.action));
 
   if (!blockedAction) return null;
   return (

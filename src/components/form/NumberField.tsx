@@ -27,13 +27,20 @@ export function NumberInput({ value, isMoney, ...props }: NumberInputProps): Rea
   );
 }
 
+interface NumberFieldProps<Values extends FieldValues, Output>
+  extends FormFieldProps<Values, Output>, Omit<NumberInputProps, 'value'> {
+  /** Called after the form has taken the typed text. */
+  onValueChange?: () => void;
+}
+
 export function NumberField<Values extends FieldValues, Output>({
   control,
   name,
   title,
   hint,
+  onValueChange,
   ...inputProps
-}: FormFieldProps<Values, Output> & Omit<NumberInputProps, 'value'>): ReactElement {
+}: NumberFieldProps<Values, Output>): ReactElement {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -43,7 +50,10 @@ export function NumberField<Values extends FieldValues, Output>({
       <NumberInput
         ref={ref}
         value={value}
-        onChangeText={onChange}
+        onChangeText={(text) => {
+          onChange(text);
+          onValueChange?.();
+        }}
         hasError={Boolean(error)}
         {...inputProps}
       />

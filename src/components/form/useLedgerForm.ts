@@ -11,8 +11,8 @@ interface LedgerFormOptions<Values extends FieldValues, Output> {
   defaultValues: DefaultValues<Values>;
   /** Takes the values because one field's rules can depend on another, such as the unit. */
   createSchema: (values: Values) => z.ZodType<Output, Values>;
-  /** Closes the form. It runs after the unsaved-changes guard has been lifted. */
-  onSaved: () => void;
+  /** Leaves the form after a save. It runs once the unsaved-changes guard has been lifted. */
+  onClose: () => void;
   /** Returns true if it showed `error` at a field; otherwise the form shows it above Save. */
   showFieldError?: (error: SaveError, form: UseFormReturn<Values, unknown, Output>) => boolean;
 }
@@ -24,7 +24,9 @@ export interface LedgerForm<Values extends FieldValues, Output> extends UseFormR
 > {
   /** Validates, then calls `save`. Ignored while a save is running and after one succeeded. */
   submit: (save: (output: Output) => Promise<SaveResult>) => Promise<void>;
-  isSaved: boolean;
+  /** Closes the form without saving or asking, for when its record has been deleted. */
+  abandon: () => void;
+  isClosing: boolean;
   saveErrorMessage: string | undefined;
 }
 
@@ -32,7 +34,7 @@ export interface LedgerForm<Values extends FieldValues, Output> extends UseFormR
 export function useLedgerForm<Values extends FieldValues, Output extends FieldValues>({
   defaultValues,
   createSchema,
-  onSaved,
+  onClose,
   showFieldError,
 }: LedgerFormOptions<Values, Output>): LedgerForm<Values, Output> {
   const form = useForm<Values, unknown, Output>({
@@ -46,13 +48,13 @@ export function useLedgerForm<Values extends FieldValues, Output extends FieldVa
   });
   // A ref, because the second tap of a double tap arrives before any state has rendered.
   const isLocked = useRef(false);
-  const [isSaved, setIsSaved] = useState(false);
+  const [isClosing, setIsClosing] = useState(false);
   const [saveErrorMessage, setSaveErrorMessage] = useState<string>();
 
-  const closeForm = useEffectEvent(onSaved);
+  const closeForm = useEffectEvent(onClose);
   useEffect(() => {
-    if (isSaved) closeForm();
-  }, [isSaved]);
+    if (isClosing) closeForm();
+  }, [isClosing]);
 
   async function submit(save: (output: Output) => Promise<SaveResult>): Promise<void> {
     if (isLocked.current) return;
@@ -65,12 +67,12 @@ export function useLedgerForm<Values extends FieldValues, Output extends FieldVa
     })();
 
     playHaptic(result?.ok ? 'success' : 'error');
-    if (result?.ok) return setIsSaved(true);
+    if (result?.ok) return setIsClosing(true);
     isLocked.current = false;
     if (result && !showFieldError?.(result.error, form)) {
       setSaveErrorMessage(getSaveErrorMessage(result.error));
     }
   }
 
-  return { ...form, submit, isSaved, saveErrorMessage };
+  return { ...form, submit, abandon: () => setIsClosing(true), isClosing, saveErrorMessage };
 }

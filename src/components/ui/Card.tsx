@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { radius, spacing, type Spacing } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/useTheme';
@@ -7,23 +7,16 @@ import { createStylesHook } from '@/theme/useTheme';
 import { Column } from './Flex';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface CardProps {
-  children: ReactNode;
+interface CardProps extends ViewProps {
   gap?: Spacing;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, gap = 'md', style }: CardProps): ReactElement {
-  return (
-    <Column gap={gap} style={[useStyles().card, style]}>
-      {children}
-    </Column>
-  );
+export function Card({ gap = 'md', style, ...props }: CardProps): ReactElement {
+  return <Column gap={gap} style={[useStyles().card, style]} {...props} />;
 }
 
 export function TouchableCard({ style, ...props }: TouchableProps): ReactElement {
-  const styles = useStyles();
-  return <Touchable style={[styles.card, styles.touchableCard, style]} {...props} />;
+  return <Touchable style={[useStyles().card, style]} {...props} />;
 }
 
 export function Divider(): ReactElement {
@@ -79,7 +72,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.lg,
     padding: spacing.lg,
   },
-  touchableCard: { padding: spacing.md },
   listCard: { paddingVertical: 0 },
   openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },

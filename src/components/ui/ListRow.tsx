@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinSpoken } from '@/text/phrases';
 import type { Tone } from '@/theme/palettes';
 import { radius, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -19,7 +20,10 @@ export function RowIcon({ name, tone = 'neutral' }: { name: IconName; tone?: Ton
   );
 }
 
-export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-expanded' | 'disabled'
+> {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
@@ -39,7 +43,7 @@ export function ListRow({
   leading,
   value,
   trailing,
-  label = subtitle ? `${title}, ${subtitle}` : title,
+  label = joinSpoken(title, subtitle),
   onPress,
   ...props
 }: ListRowProps): ReactElement {

@@ -1,0 +1,1 @@
+export { NewJarScreen as default } from '@/features/shelf/NewJarScreen';

@@ -1,0 +1,1 @@
+export { PieceDetailScreen as default } from '@/features/bench/piece/PieceDetailScreen';

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { updateSettings } from '@/domain/commands/settings';
+import { useRunCommand } from '@/hooks/useRunCommand';
+import { useServices } from '@/services/ServicesContext';
+import { useLedger, useLedgerState, useLedgerStore } from '@/state/LedgerStoreContext';
+
+import { ListCard } from './ui/Card';
+import { RowIcon } from './ui/ListRow';
+import { Notice } from './ui/Notice';
+import { SwitchRow } from './ui/SwitchRow';
+
+/** Shown while reminders are switched on but the phone blocks them. */
+export function RemindersDeniedNotice(): ReactElement | null {
+  const { device } = useServices();
+  const isBlocked = useLedgerState(
+    (state) => state.ledger.settings.remindersOn && state.reminderPermission === 'denied',
+  );
+  if (!isBlocked) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="notifications-off-outline"
+      message="Notifications are turned off for Kintsugi, so reminders can't reach you."
+      action={{ title: 'Open settings', onPress: () => void device.openSystemSettings() }}
+    />
+  );
+}
+
+export function RemindersSetting(): ReactElement {
+  const store = useLedgerStore();
+  const runCommand = useRunCommand();
+  const remindersOn = useLedger((ledger) => ledger.settings.remindersOn);
+
+  async function setRemindersOn(isOn: boolean): Promise<void> {
+    const isSaved = await runCommand(updateSettings, { remindersOn: isOn });
+    if (isSaved && isOn) await store.requestReminderPermission();
+  }
+
+  return (
+    <ListCard>
+      <SwitchRow
+        leading={<RowIcon name="notifications-outline" tone="gold" />}
+        title="Reminders"
+        subtitle="When a piece is ready to come out"
+        value={remindersOn}
+        onChange={setRemindersOn}
+      />
+    </ListCard>
+  );
+}

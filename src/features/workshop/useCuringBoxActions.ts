@@ -1,0 +1,43 @@
+import {
+  applyCureChanges,
+  invertCureChange,
+  planOneMoreDay,
+  planTakeOut,
+  type CureChange,
+} from '@/domain/commands/cures';
+import type { OpenCure } from '@/domain/curing';
+import { useRunCommand } from '@/hooks/useRunCommand';
+import { useShowToast } from '@/hooks/useShowToast';
+import { formatCount } from '@/text/formatter';
+
+export interface CuringBoxActions {
+  takeOut: (cures: readonly OpenCure[]) => Promise<void>;
+  addOneMoreDay: (cure: OpenCure) => Promise<void>;
+}
+
+/** Each action is one tap, with Undo in its toast. */
+export function useCuringBoxActions(): CuringBoxActions {
+  const runCommand = useRunCommand();
+  const showToast = useShowToast();
+
+  async function applyWithUndo(changes: readonly CureChange[], message: string): Promise<void> {
+    if (changes.length === 0 || !(await runCommand(applyCureChanges, changes))) return;
+    const undoChanges = (): void =>
+      void runCommand(applyCureChanges, changes.map(invertCureChange));
+    showToast({ tone: 'success', message, action: { label: 'Undo', onPress: undoChanges } });
+  }
+
+  return {
+    takeOut(cures) {
+      const changes = cures.flatMap((cure) => planTakeOut(cure) ?? []);
+      const pieceCount = new Set(changes.map((change) => change.pieceId)).size;
+      const subject =
+        cures.length === 1 ? cures[0]?.repair.piece.name : formatCount(pieceCount, 'piece');
+      return applyWithUndo(changes, `${subject} taken out`);
+    },
+    addOneMoreDay(cure) {
+      const change = planOneMoreDay(cure, new Date());
+      return applyWithUndo(change ? [change] : [], `${cure.repair.piece.name} is due tomorrow`);
+    },
+  };
+}
