@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import { compareStrings } from './collectionUtils';
 import { calculateRepairCost, sumLineCosts } from './cost';
-import { roundHalfUp, sumDecimals } from './decimal';
+import { roundHalfUp } from './decimal';
 import { listJarUsages } from './jarUsage';
 import { findJar, listStepLines } from './ledger';
 import { LIMITS } from './limits';
@@ -49,20 +49,22 @@ export function estimateMetalCost(
     new Big(seamLengthCm).div(jar.yieldCmPerUnit),
     LIMITS.quantityDecimals,
   );
-  const powderCost = new Big(seamLengthCm).times(jar.pricePerUnit).div(jar.yieldCmPerUnit);
   const loggedMetalLines = listStepLines(repair, 'powder').filter((line) =>
     isMetal(findJar(jars, line.jarId)?.material),
   );
-  const materials = sumLineCosts(repair.materialLines)
-    .minus(sumLineCosts(loggedMetalLines))
-    .plus(powderCost);
 
+  // Each term is rounded before the sum, so that the figures on screen add up.
   const decimalCount = settings.currencyFractionDigits;
-  const { labour, curing } = calculateRepairCost(repair, settings);
+  const powderCost = roundHalfUp(
+    new Big(seamLengthCm).times(jar.pricePerUnit).div(jar.yieldCmPerUnit),
+    decimalCount,
+  );
+  const loggedPowderCost = roundHalfUp(sumLineCosts(loggedMetalLines), decimalCount);
+  const { total } = calculateRepairCost(repair, settings);
   return {
     quantity,
-    powderCost: roundHalfUp(powderCost, decimalCount),
-    projectedTotal: sumDecimals([roundHalfUp(materials, decimalCount), labour, curing]).toNumber(),
+    powderCost,
+    projectedTotal: new Big(total).minus(loggedPowderCost).plus(powderCost).toNumber(),
     // The estimate replaces the logged metal, so what this piece took from the jar is available.
     hasEnoughStock: sumJarQuantity(loggedMetalLines, jar.id).plus(jar.stock).gte(quantity),
   };

@@ -19,12 +19,18 @@ export type Appearance = (typeof APPEARANCES)[number];
 /** A photo is referenced by its path relative to the document directory. */
 export const PHOTO_PATH_PATTERN = /^photos\/[\w-]{1,64}\.jpg$/;
 
-/** A code point takes at most two UTF-16 units, which is what `max` counts. */
+/** Counts code points, as the forms do. The first test spares most texts the slower count. */
 function createTextSchema(codePointLimit: number): z.ZodString {
-  return z.string().max(codePointLimit * 2);
+  return z
+    .string()
+    .refine(
+      (text) => text.length <= codePointLimit || [...text].length <= codePointLimit,
+      `Text exceeds ${codePointLimit} code points`,
+    );
 }
 
-const id = z.string().min(1).max(64);
+// An id is a route segment, and must not grow when it is encoded as JSON or UTF-8.
+const id = z.string().regex(/^[\w-]{1,64}$/);
 const amount = z.number().nonnegative();
 // One fixed-width UTC form, so that timestamps sort as strings.
 const timestamp = z.iso.datetime({ precision: 3 });

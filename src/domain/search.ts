@@ -3,18 +3,30 @@ import { memoizeByIdentity } from './memoize';
 import type { Repair } from './schema';
 
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
-const CURLY_APOSTROPHES = /[\u2018\u2019]/g;
+
+/** Characters that NFKD leaves as they are. iOS types a curly apostrophe by default. */
+const PLAIN_FORMS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+};
+const PLAIN_FORM_PATTERN = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 
 /**
  * Removes case, accents and character width. The final NFC rejoins Japanese voicing marks, which
- * distinguish words and are not accents. iOS types a curly apostrophe by default.
+ * distinguish words and are not accents.
  */
 function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(LATIN_ACCENTS, '')
-    .replace(CURLY_APOSTROPHES, "'")
+    .replace(PLAIN_FORM_PATTERN, (character) => PLAIN_FORMS[character] ?? character)
     .normalize('NFC');
 }
 

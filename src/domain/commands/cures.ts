@@ -31,10 +31,10 @@ export function planTakeOut(cure: OpenCure): CureChange | null {
   return canCompleteCure(cure.step) ? createCureChange(cure, completeCurrentCure(cure.step)) : null;
 }
 
-/** "One more day". Null if being due tomorrow would exceed the limit on curing days. */
+/** "One more day". Null if the cure is due after today, or would exceed the limit on days. */
 export function planOneMoreDay(cure: OpenCure, now: Date): CureChange | null {
   const curingDays = calculateDaysUntilTomorrow(cure.startedAt, now);
-  if (curingDays === null) return null;
+  if (curingDays === null || curingDays <= cure.step.curingDays) return null;
   return createCureChange(cure, { ...pickCuringState(cure.step), curingDays });
 }
 

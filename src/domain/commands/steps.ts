@@ -69,28 +69,32 @@ function resolveLine(
   });
 }
 
-/** Reports the last line that takes more than before from a jar that would end below 0. */
+/** Of the lines whose jar would end below 0, reports the last with the largest increase. */
 function findOverdraw(
   jars: readonly Jar[],
   nextJars: readonly Jar[],
   savedLines: readonly MaterialLine[],
   nextLines: readonly MaterialLine[],
 ): InsufficientStockError | null {
-  for (const line of [...nextLines].reverse()) {
+  let overdraw: InsufficientStockError | null = null;
+  let largestIncrease = new Big(0);
+  for (const [lineIndex, line] of nextLines.entries()) {
     const nextStock = findJar(nextJars, line.jarId)?.stock ?? 0;
     const savedLine = savedLines.find(({ id }) => id === line.id);
-    if (nextStock >= 0 || line.quantity <= (savedLine?.quantity ?? 0)) continue;
+    const increase = new Big(line.quantity).minus(savedLine?.quantity ?? 0);
+    if (nextStock >= 0 || increase.lt(largestIncrease)) continue;
 
     const maximumLineQuantity = new Big(line.quantity).plus(nextStock).toNumber();
-    return {
+    largestIncrease = increase;
+    overdraw = {
       code: 'insufficientStock',
       jarId: line.jarId,
       availableQuantity: findJar(jars, line.jarId)?.stock ?? 0,
-      lineIndex: nextLines.indexOf(line),
+      lineIndex,
       maximumLineQuantity: savedLine && maximumLineQuantity > 0 ? maximumLineQuantity : null,
     };
   }
-  return null;
+  return overdraw;
 }
 
 function getDoneAt(step: Step, action: StepAction, now: Date): string | null {
