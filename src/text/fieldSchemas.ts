@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import * as z from 'zod';
 
 import { LIMITS } from '@/domain/limits';
@@ -60,34 +61,46 @@ function describeInputError(error: DecimalInputError, formatter: Formatter): str
   }
 }
 
+function describeRangeError(value: Big, rules: NumberRules, formatter: Formatter): string | null {
+  const { maximum = LIMITS.amount, isPositive } = rules;
+  if (value.gt(maximum)) return `The most is ${formatter.formatNumber(maximum)}`;
+  return isPositive && value.eq(0) ? 'This must be more than 0' : null;
+}
+
+function describePrecisionError(value: Big, rules: NumberRules): string | null {
+  const { decimalCount, increment } = rules;
+  if (increment && !value.mod(increment.size).eq(0)) return increment.message;
+  if (value.round(decimalCount).eq(value)) return null;
+  return decimalCount === 0 ? 'Use a whole number' : `Use at most ${decimalCount} decimal places`;
+}
+
+function createFieldResult(value: number | null, message: string | null): NumberFieldResult {
+  return message === null ? { ok: true, value } : { ok: false, message };
+}
+
 export function parseNumberField(
   fieldValue: NumberFieldValue,
   rules: NumberRules,
   formatter: Formatter,
 ): NumberFieldResult {
-  if (typeof fieldValue === 'number') return { ok: true, value: fieldValue };
-  const { affixes, decimalCount, maximum = LIMITS.amount, increment, blankMessage } = rules;
-  const createFailure = (message: string): NumberFieldResult => ({ ok: false, message });
+  // A prefilled or calculated number keeps its precision, but can still be out of range.
+  if (typeof fieldValue === 'number') {
+    return createFieldResult(fieldValue, describeRangeError(new Big(fieldValue), rules, formatter));
+  }
 
   const { decimalSeparator } = formatter;
-  const result = parseDecimalInput(fieldValue ?? '', { affixes, decimalSeparator });
+  const result = parseDecimalInput(fieldValue ?? '', { affixes: rules.affixes, decimalSeparator });
   if (!result.ok) {
-    if (result.error.code !== 'blank') {
-      return createFailure(describeInputError(result.error, formatter));
-    }
-    return blankMessage === undefined ? { ok: true, value: null } : createFailure(blankMessage);
+    return result.error.code === 'blank'
+      ? createFieldResult(null, rules.blankMessage ?? null)
+      : { ok: false, message: describeInputError(result.error, formatter) };
   }
 
   const { value } = result;
-  if (value.gt(maximum)) return createFailure(`The most is ${formatter.formatNumber(maximum)}`);
-  if (rules.isPositive && value.eq(0)) return createFailure('This must be more than 0');
-  if (increment && !value.mod(increment.size).eq(0)) return createFailure(increment.message);
-  if (!value.round(decimalCount).eq(value)) {
-    return createFailure(
-      decimalCount === 0 ? 'Use a whole number' : `Use at most ${decimalCount} decimal places`,
-    );
-  }
-  return { ok: true, value: value.toNumber() };
+  return createFieldResult(
+    value.toNumber(),
+    describeRangeError(value, rules, formatter) ?? describePrecisionError(value, rules),
+  );
 }
 
 /** The field's number for a live preview: null while it is blank or invalid. */

@@ -52,8 +52,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function createFormatter(locale: DeviceLocale, currency: Currency): Formatter {
   const { decimalSeparator, groupingSeparator, uses24HourClock } = locale;
   const { currencySymbol, currencyFractionDigits } = currency;
-  // A symbol that ends in a letter, such as CHF, would run into the digits.
-  const moneyPrefix = /[a-z]$/i.test(currencySymbol) ? `${currencySymbol}\u00a0` : currencySymbol;
+  // A symbol that ends in a cased letter, such as CHF or zł, would run into the digits.
+  const lastCharacter = currencySymbol.slice(-1);
+  const endsInLetter = lastCharacter.toLowerCase() !== lastCharacter.toUpperCase();
+  const moneyPrefix = endsInLetter ? `${currencySymbol}\u00a0` : currencySymbol;
 
   function formatDigits(value: Big.BigSource, minimumDecimals: number, grouping: string): string {
     const rounded = new Big(value).abs().round(LIMITS.quantityDecimals, Big.roundHalfUp);

@@ -40,15 +40,21 @@ function normalizeCharacters(text: string): string {
     .trim();
 }
 
+function stripAffix(text: string, affix: string): string {
+  // The point in "Rs.80" may end the abbreviation, so the rest cannot be read as 0.8.
+  const isAbbreviation = /[a-z]$/.test(affix) && text.startsWith(`${affix}.`);
+  if (text.startsWith(affix) && !isAbbreviation) return text.slice(affix.length).trim();
+  return text.endsWith(affix) ? text.slice(0, -affix.length).trim() : text;
+}
+
+/** Removes each affix at most once. One that could be part of a number, such as "5", stays. */
 function stripAffixes(text: string, affixes: readonly string[]): string {
-  const longestFirst = affixes
-    .map(normalizeCharacters)
-    .filter(Boolean)
+  const [outerAffix] = affixes
+    .filter((affix) => /[^\d.,\s-]/.test(affix) && stripAffix(text, affix) !== text)
     .sort((left, right) => right.length - left.length);
-  return longestFirst.reduce((remainder, affix) => {
-    if (remainder.startsWith(affix)) return remainder.slice(affix.length).trim();
-    return remainder.endsWith(affix) ? remainder.slice(0, -affix.length).trim() : remainder;
-  }, text);
+  if (outerAffix === undefined) return text;
+  const otherAffixes = affixes.filter((affix) => affix !== outerAffix);
+  return stripAffixes(stripAffix(text, outerAffix), otherAffixes);
 }
 
 /** The last "." or "," is the decimal mark unless that character occurs more than once. */
@@ -68,8 +74,8 @@ function createFailure(error: DecimalInputError): DecimalInputResult {
 /** Reads a non-negative number as people type it. It never drops a character to get a result. */
 export function parseDecimalInput(text: string, options: DecimalInputOptions): DecimalInputResult {
   if (text.trim().length > MAXIMUM_INPUT_LENGTH) return createFailure({ code: 'notANumber' });
-  const number = stripAffixes(normalizeCharacters(text), options.affixes);
-  if (number === '') return createFailure({ code: 'blank' });
+  if (text.trim() === '') return createFailure({ code: 'blank' });
+  const number = stripAffixes(normalizeCharacters(text), options.affixes.map(normalizeCharacters));
   if (/^-.*\d/.test(number)) return createFailure({ code: 'negative' });
   if (/^[\d.,]+e[+-]?\d+$/.test(number)) return createFailure({ code: 'exponent' });
   if (!/\d/.test(number) || /[^\d.,\s'’٬]/.test(number)) {
