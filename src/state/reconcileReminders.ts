@@ -20,6 +20,7 @@ function listExpectedCures(ledger: Ledger, now: Date): OpenCure[] {
 
 function isReminderForCure(reminder: ScheduledReminder, cure: OpenCure): boolean {
   return (
+    reminder.id === cure.step.reminderId &&
     reminder.dueAt === cure.dueAt &&
     reminder.stepKind === cure.step.kind &&
     reminder.pieceName === cure.repair.piece.name
@@ -27,32 +28,34 @@ function isReminderForCure(reminder: ScheduledReminder, cure: OpenCure): boolean
 }
 
 /**
- * Brings the scheduled reminders into line with `ledger`, and returns the ids that its steps do
- * not hold yet. Reminders are matched by content, so one whose id was never stored is adopted.
+ * Brings the scheduled reminders into line with `ledger`, and returns the ids of the new ones.
+ * A reminder is kept only for the step that holds its id: two pieces can have the same name and
+ * due date, and a tap must open the right one.
  */
 export async function reconcileReminders(
   reminders: Reminders,
   ledger: Ledger,
   now: Date,
 ): Promise<ReminderAssignment[]> {
-  const unmatchedReminders = [...(await reminders.listScheduledReminders())];
-  const matches = listExpectedCures(ledger, now).map((cure) => {
-    const index = unmatchedReminders.findIndex((reminder) => isReminderForCure(reminder, cure));
-    return { cure, reminder: index === -1 ? undefined : unmatchedReminders.splice(index, 1)[0] };
-  });
+  const scheduledReminders = await reminders.listScheduledReminders();
+  const expectedCures = listExpectedCures(ledger, now);
+  const staleReminders = scheduledReminders.filter(
+    (reminder) => !expectedCures.some((cure) => isReminderForCure(reminder, cure)),
+  );
+  const unscheduledCures = expectedCures.filter(
+    (cure) => !scheduledReminders.some((reminder) => isReminderForCure(reminder, cure)),
+  );
 
   // A call that fails is retried by the next reconciliation, and does not stop the other calls.
-  for (const { id } of unmatchedReminders) await reminders.cancel(id).catch(() => undefined);
+  for (const { id } of staleReminders) await reminders.cancel(id).catch(() => undefined);
 
   const assignments: ReminderAssignment[] = [];
-  for (const { cure, reminder } of matches) {
-    const { repair, step, dueAt } = cure;
-    const reminderId =
-      reminder?.id ??
-      (await reminders.schedule(repair.piece.name, step.kind, dueAt).catch(() => null));
-    if (reminderId !== null && reminderId !== step.reminderId) {
-      assignments.push({ pieceId: step.pieceId, stepKind: step.kind, reminderId });
-    }
+  for (const { repair, step, dueAt } of unscheduledCures) {
+    const { pieceId, kind: stepKind } = step;
+    const reminderId = await reminders
+      .schedule(repair.piece.name, stepKind, dueAt)
+      .catch(() => null);
+    if (reminderId !== null) assignments.push({ pieceId, stepKind, reminderId });
   }
   return assignments;
 }
