@@ -39,6 +39,10 @@ export function createPagedRepository(storage: KeyValueStorage): LedgerRepositor
   /** Page keys that may exist in storage although the last commit does not list them. */
   let staleKeys = new Set<string>();
   let nextPageId = 1;
+  /** What is on disk, as of the last load or commit. */
+  let lastResult: LoadResult | null = null;
+  /** iOS keeps a failed write in its read cache, so a load would see an uncommitted manifest. */
+  let hasManifestWriteFailed = false;
 
   async function listLedgerKeys(): Promise<string[]> {
     return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
@@ -76,6 +80,16 @@ export function createPagedRepository(storage: KeyValueStorage): LedgerRepositor
     return { status: 'loaded', ledger, isFirstLaunch: false };
   }
 
+  async function writeManifest(pageIds: PageIds): Promise<void> {
+    try {
+      await storage.setItem(MANIFEST_KEY, serializeManifest(pageIds));
+      hasManifestWriteFailed = false;
+    } catch (error) {
+      hasManifestWriteFailed = true;
+      throw error;
+    }
+  }
+
   async function commitLedger(ledger: Ledger, base: Commit): Promise<void> {
     const pages = splitLedgerIntoPages(ledger);
     const newEntries: [string, string][] = [];
@@ -95,8 +109,9 @@ export function createPagedRepository(storage: KeyValueStorage): LedgerRepositor
     // New keys count as stale until the commit, so a later save removes those of a failed one.
     for (const [key] of newEntries) staleKeys.add(key);
     if (newEntries.length > 0) await storage.multiSet(newEntries);
-    await storage.setItem(MANIFEST_KEY, serializeManifest(pageIds));
+    await writeManifest(pageIds);
     lastCommit = { pages, pageIds };
+    lastResult = { status: 'loaded', ledger, isFirstLaunch: false };
 
     for (const [key] of newEntries) staleKeys.delete(key);
     const replacedPageIds = mapCollections((name) =>
@@ -118,12 +133,13 @@ export function createPagedRepository(storage: KeyValueStorage): LedgerRepositor
 
   return {
     async loadLedger(emptyLedger) {
+      if (hasManifestWriteFailed && lastResult !== null) return lastResult;
       lastCommit = null;
-      try {
-        return await openLedger(emptyLedger);
-      } catch (error) {
-        return { status: 'unreadable', cause: String(error) };
-      }
+      lastResult = await openLedger(emptyLedger).catch((error: unknown): LoadResult => ({
+        status: 'unreadable',
+        cause: String(error),
+      }));
+      return lastResult;
     },
 
     async saveLedger(ledger) {
