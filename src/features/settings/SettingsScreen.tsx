@@ -16,6 +16,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useLedger } from '@/state/LedgerStoreContext';
 import { createOptions } from '@/text/phrases';
 
+import { BackupSection } from './BackupSection';
 import { CurrencySection } from './CurrencySection';
 
 const APPEARANCE_OPTIONS = createOptions(APPEARANCES, {
@@ -44,6 +45,7 @@ export function SettingsScreen(): ReactElement {
         <RemindersSetting />
         <RemindersDeniedNotice />
       </Section>
+      <BackupSection />
       <Section title="Privacy">
         <Card>
           <Row gap="md" align="flex-start">
