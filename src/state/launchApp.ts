@@ -5,14 +5,25 @@ import type { FormDraft } from '@/storage/draftStorage';
 import type { LedgerStore } from './ledgerStore';
 import { recoverDraft } from './recoverDraft';
 
-async function askTrackingOnce(store: LedgerStore, { trackingPrompt }: Services): Promise<void> {
+type LaunchServices = Pick<
+  Services,
+  'draftStorage' | 'photoPicker' | 'photoStorage' | 'trackingPrompt'
+>;
+
+async function askTrackingOnce(
+  store: LedgerStore,
+  { trackingPrompt }: LaunchServices,
+): Promise<void> {
   if (store.state.getState().ledger.settings.trackingAsked) return;
   const outcome = await trackingPrompt.requestPermission().catch(() => 'answered');
   if (outcome === 'answered') await store.executeCommand(updateSettings, { trackingAsked: true });
 }
 
 /** Everything that happens behind the splash screen. Resolves to the draft to reopen, if any. */
-export async function launchApp(store: LedgerStore, services: Services): Promise<FormDraft | null> {
+export async function launchApp(
+  store: LedgerStore,
+  services: LaunchServices,
+): Promise<FormDraft | null> {
   const result = await store.loadLedger();
   if (result.status !== 'loaded') return null;
 
