@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { PREVIEW_ORIGIN } from './previewServer';
 
+export * from './actions';
 export { openApp } from './openApp';
 export { expect };
 
