@@ -1,31 +1,14 @@
 import { saveStep } from '@/domain/commands/steps';
 import type { Ledger, StepKind } from '@/domain/schema';
 import { createLedgerStore, type LedgerStore } from '@/state/ledgerStore';
-import { createDraftStorage } from '@/storage/draftStorage';
 
-import { createFakeDevice } from '../dev/fakes/fakeDevice';
-import { createFakePhotoPicker } from '../dev/fakes/fakePhotoPicker';
-import { createFakePhotoStorage } from '../dev/fakes/fakePhotoStorage';
-import { createFakeReminders } from '../dev/fakes/fakeReminders';
-import { createFakeRepository } from '../dev/fakes/fakeRepository';
-import { createFakeTrackingPrompt } from '../dev/fakes/fakeTrackingPrompt';
-import { createMemoryStorage } from '../dev/fakes/memoryStorage';
+import { createFakeServices } from '../dev/fakes/createFakeServices';
 import { FIXTURE_NOW, LedgerFixture, type StepChanges } from './ledgerFixture';
 
-/** The fakes that src/state uses. `createFakeServices` imports React Native, which Node cannot. */
-export function createStateServices(ledger?: Ledger) {
-  return {
-    repository: createFakeRepository(ledger),
-    draftStorage: createDraftStorage(createMemoryStorage()),
-    reminders: createFakeReminders(),
-    photoPicker: createFakePhotoPicker(),
-    photoStorage: createFakePhotoStorage(),
-    trackingPrompt: createFakeTrackingPrompt(),
-    device: createFakeDevice(),
-  };
-}
-
-export type StateServices = ReturnType<typeof createStateServices>;
+// The fake picker imports React Native, which Node cannot load. Tests that run in Node import
+// createFakeServices from this file, so that the mock is in place first.
+jest.mock('../dev/fakes/FakeDateTimePicker', () => ({}));
+export { createFakeServices };
 
 /** Stops the clock at FIXTURE_NOW for each test in the enclosing block. */
 export function installFixtureClock() {
@@ -44,7 +27,7 @@ export function getLedger(store: LedgerStore) {
 
 /** A loaded store on fake services. Its two helpers also wait for the background tasks. */
 export async function createLoadedStore(ledger: Ledger) {
-  const services = createStateServices(ledger);
+  const services = createFakeServices(ledger);
   const store = createLedgerStore(services);
   await store.loadLedger();
   await store.syncReminders();

@@ -2,7 +2,7 @@ import { createDraftStorage } from '@/storage/draftStorage';
 
 import { createFakeJpeg } from '../../dev/fakes/fakePhotoStorage';
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
-import { createStateServices } from '../../test/storeSupport';
+import { createFakeServices } from '../../test/storeSupport';
 import { recoverDraft } from './recoverDraft';
 
 const CAMERA_URI = 'file:///cache/camera.jpg';
@@ -12,7 +12,7 @@ const DRAFT = {
 };
 
 async function createServicesWithDraft() {
-  const services = createStateServices();
+  const services = createFakeServices();
   await services.draftStorage.saveDraft(DRAFT);
   return services;
 }
@@ -43,7 +43,7 @@ it('keeps the values and the old photo when the new one cannot be stored', async
 });
 
 it('stores no pending photo without a draft', async () => {
-  const services = createStateServices();
+  const services = createFakeServices();
   services.photoPicker.setPendingPhotoUri(CAMERA_URI);
   await recoverDraft(services);
   expect(services.photoStorage.files.size).toBe(0);
@@ -51,5 +51,5 @@ it('stores no pending photo without a draft', async () => {
 
 it('ignores a draft that cannot be parsed', async () => {
   const draftStorage = createDraftStorage(createMemoryStorage([['formDraft', '{"path']]));
-  expect(await recoverDraft({ ...createStateServices(), draftStorage })).toBeNull();
+  expect(await recoverDraft({ ...createFakeServices(), draftStorage })).toBeNull();
 });

@@ -3,6 +3,8 @@
  * to another integer and PROPERTY_RUN_FACTOR to a multiplier for the number of runs.
  */
 export function getPropertyParameters(runCount: number) {
-  const { PROPERTY_SEED = '1', PROPERTY_RUN_FACTOR = '1' } = process.env;
-  return { seed: Number(PROPERTY_SEED), numRuns: runCount * Number(PROPERTY_RUN_FACTOR) };
+  return {
+    seed: Number(process.env.PROPERTY_SEED ?? 1),
+    numRuns: runCount * Number(process.env.PROPERTY_RUN_FACTOR ?? 1),
+  };
 }

@@ -8,11 +8,11 @@ import { createPagedRepository } from '@/storage/pagedRepository';
 import { LedgerFixture, type StepChanges } from '../ledgerFixture';
 import { IosAsyncStorage, type FaultKind } from '../mocks/iosAsyncStorage';
 import { storeLedger } from '../repositorySupport';
-import { createStateServices, flushBackgroundTasks, getLedger } from '../storeSupport';
+import { createFakeServices, flushBackgroundTasks, getLedger } from '../storeSupport';
 
 /** The real store and paged repository on iOS's storage. Requires jest's fake timers. */
 export class Simulation {
-  readonly services = createStateServices();
+  readonly services = createFakeServices();
   storage = new IosAsyncStorage();
   private store!: LedgerStore;
   /** Applies to the next command and to the background writes that follow it. */
