@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createPagedRepository } from '@/storage/pagedRepository';
 
 import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
 import { readFixture } from '../../../test/backupSupport';
-import { flushPromises, renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/pressButton';
+import { renderApp } from '../../../test/renderApp';
 
 const UNREADABLE_ENTRIES = { 'ledger:manifest': '{"formatVer', 'ledger:pieces:1': '[]' };
 
@@ -12,11 +13,6 @@ async function launchUnreadable() {
   const storage = createMemoryStorage(Object.entries(UNREADABLE_ENTRIES));
   const app = await renderApp({ services: { repository: createPagedRepository(storage) } });
   return { ...app, storage };
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushPromises();
 }
 
 test('a restore replaces the unreadable ledger and opens the Bench', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { generateLedger } from '../../../dev/fixtures/generateLedger';
@@ -9,6 +9,7 @@ import {
   createSampleLedger,
   createSixPhotos,
 } from '../../../test/backupSupport';
+import { pressButton } from '../../../test/pressButton';
 import { flushPromises, renderApp } from '../../../test/renderApp';
 
 const sampleLedger = attachSixPhotos(createSampleLedger());
@@ -17,11 +18,6 @@ let archive: Uint8Array;
 beforeAll(async () => {
   archive = await createArchive(sampleLedger, createSixPhotos());
 });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushPromises();
-}
 
 describe('Save a backup', () => {
   async function openSettings() {
