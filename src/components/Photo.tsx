@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
+import { useLedgerState } from '@/state/LedgerStoreContext';
 
 import { Column } from './ui/Flex';
 import { Icon } from './ui/Icon';
@@ -33,9 +34,10 @@ export function Photo({
   contentFit = 'cover',
 }: PhotoProps): ReactNode {
   const { photoStorage } = useServices();
-  // The path is kept, not a flag, because a list recycles this component for other photos.
-  const [failedPath, setFailedPath] = useState<string>();
-  if (failedPath === photoPath) return placeholder;
+  const loadKey = useLedgerState((state) => `${photoPath}:${state.restoreCount}`);
+  // The key is kept, not a flag, because a list recycles this component for other photos.
+  const [failedLoadKey, setFailedLoadKey] = useState<string>();
+  if (failedLoadKey === loadKey) return placeholder;
   return (
     <Image
       testID="photo"
@@ -45,7 +47,7 @@ export function Photo({
       contentFit={contentFit}
       // A disk cache would keep a copy of the photo after it is deleted.
       cachePolicy="memory"
-      onError={() => setFailedPath(photoPath)}
+      onError={() => setFailedLoadKey(loadKey)}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -6,7 +6,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useLedger, useLedgerState, useLedgerStore } from '@/state/LedgerStoreContext';
 
 import { ListCard } from './ui/Card';
-import { RowIcon } from './ui/ListRow';
+import { Icon } from './ui/Icon';
 import { Notice } from './ui/Notice';
 import { SwitchRow } from './ui/SwitchRow';
 
@@ -40,7 +40,7 @@ export function RemindersSetting(): ReactElement {
   return (
     <ListCard>
       <SwitchRow
-        leading={<RowIcon name="notifications-outline" tone="gold" />}
+        leading={<Icon name="notifications-outline" size={22} color="gold" />}
         title="Reminders"
         subtitle="When a piece is ready to come out"
         value={remindersOn}

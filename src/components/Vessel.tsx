@@ -38,7 +38,8 @@ export function Glow({ children }: { children: ReactNode }): ReactElement {
       <Svg style={StyleSheet.absoluteFill} width="100%" height="100%">
         <Defs>
           <RadialGradient id={gradientId}>
-            <Stop offset={0} stopColor={colors.primaryEnd} stopOpacity={0.26} />
+            <Stop offset={0} stopColor={colors.primaryEnd} stopOpacity={0.3} />
+            <Stop offset={0.6} stopColor={colors.primaryEnd} stopOpacity={0.09} />
             <Stop offset={1} stopColor={colors.primaryEnd} stopOpacity={0} />
           </RadialGradient>
         </Defs>

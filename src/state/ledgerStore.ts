@@ -20,6 +20,8 @@ export interface LedgerState {
   /** The last committed ledger; empty unless `status` is `loaded`. */
   ledger: Ledger;
   reminderPermission: PermissionStatus;
+  /** Changes with each restore, which can bring back a photo file that was missing. */
+  restoreCount: number;
 }
 
 export interface LedgerStore {
@@ -48,6 +50,7 @@ export function createLedgerStore(services: StoreServices): LedgerStore {
     status: 'loading',
     ledger: emptyLedger,
     reminderPermission: 'undetermined',
+    restoreCount: 0,
   }));
   const enqueueWrite = createSerialQueue();
   // Reminders have their own queue, so a slow or failing notification call never delays a save.
@@ -111,6 +114,7 @@ export function createLedgerStore(services: StoreServices): LedgerStore {
       enqueueWrite(async (): Promise<SaveResult> => {
         await repository.replaceLedger(ledger);
         publishLedger(ledger);
+        state.setState(({ restoreCount }) => ({ restoreCount: restoreCount + 1 }));
         return { ok: true };
       }).then(syncRemindersAfterSave, () => WRITE_FAILED),
 

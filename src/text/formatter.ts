@@ -21,6 +21,8 @@ export interface Formatter {
   formatNumber(value: Big.BigSource): string;
   /** As `formatNumber` without grouping, for the text of an input. */
   formatInputNumber(value: Big.BigSource): string;
+  /** `87`, `0.50`: an amount for the text of an input. */
+  formatInputMoney(amount: number): string;
   /** `$87`, `$90.32`. Shows up to 4 decimals, so it never hides a part of a typed price. */
   formatMoney(amount: number): string;
   /** A formatter for a column of `amounts`, which shows decimals on all of them or on none. */
@@ -104,6 +106,8 @@ export function createFormatter(locale: DeviceLocale, currency: Currency): Forma
     decimalSeparator,
     formatNumber,
     formatInputNumber: (value) => formatDigits(value, 0, ''),
+    formatInputMoney: (amount) =>
+      formatDigits(amount, Number.isInteger(amount) ? 0 : currencyFractionDigits, ''),
     formatMoney,
     createColumnFormatter,
     formatQuantity,

@@ -15,13 +15,14 @@ interface NumberInputProps extends Omit<InputProps, 'value'> {
 }
 
 export function NumberInput({ value, isMoney, ...props }: NumberInputProps): ReactElement {
-  const formatter = useFormatter();
+  const { currencySymbol, formatInputMoney, formatInputNumber } = useFormatter();
+  const formatValue = isMoney ? formatInputMoney : formatInputNumber;
   return (
     <Input
       inputMode="decimal"
       selectTextOnFocus
-      prefix={isMoney ? formatter.currencySymbol : undefined}
-      value={typeof value === 'number' ? formatter.formatInputNumber(value) : (value ?? '')}
+      prefix={isMoney ? currencySymbol : undefined}
+      value={typeof value === 'number' ? formatValue(value) : (value ?? '')}
       {...props}
     />
   );

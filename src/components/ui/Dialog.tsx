@@ -22,6 +22,7 @@ interface DialogProps {
   confirm?: { title: string; onPress: () => void; isDestructive?: boolean };
 }
 
+/** A tap outside does nothing, so that a stray one cannot cancel a long-running task. */
 export function Dialog({
   isVisible,
   title,
@@ -35,7 +36,7 @@ export function Dialog({
   return (
     <Overlay label={title} isVisible={isVisible} onClose={onCancel}>
       <View style={styles.container}>
-        <Scrim onPress={onCancel} />
+        <Scrim />
         <View style={styles.card} onAccessibilityEscape={onCancel}>
           <ScrollView contentContainerStyle={styles.body} alwaysBounceVertical={false}>
             <Text role="heading" variant="screenTitle">

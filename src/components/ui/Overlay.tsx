@@ -30,13 +30,13 @@ export function Overlay({ label, isVisible, onClose, children }: OverlayProps): 
 }
 
 /** The dimmed background. Screen readers skip it, because every overlay has a closing button. */
-export function Scrim({ onPress }: { onPress: () => void }): ReactElement {
+export function Scrim({ onPress }: { onPress?: () => void }): ReactElement {
   const { colors } = useTheme();
   return (
     <Pressable
       aria-hidden
       tabIndex={-1}
-      onPress={() => onPress()}
+      onPress={() => onPress?.()}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
     />
   );

@@ -28,7 +28,7 @@ import { joinDetails, joinSpoken } from '@/text/phrases';
 import { getPackSizeRules } from './jarForm';
 
 const PRICINGS = [
-  { value: 'average', title: 'Weighted average', subtitle: 'What is left and this pack together' },
+  { value: 'average', title: 'Weighted average', subtitle: 'Old stock and this pack' },
   { value: 'pack', title: 'New price', subtitle: 'This pack alone' },
 ] as const;
 
