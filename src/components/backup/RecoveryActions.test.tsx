@@ -4,7 +4,7 @@ import { createPagedRepository } from '@/storage/pagedRepository';
 
 import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
 import { readFixture } from '../../../test/backupSupport';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton } from '../../../test/userActions';
 import { renderApp } from '../../../test/renderApp';
 
 const UNREADABLE_ENTRIES = { 'ledger:manifest': '{"formatVer', 'ledger:pieces:1': '[]' };

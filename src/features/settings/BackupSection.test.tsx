@@ -9,7 +9,7 @@ import {
   createSampleLedger,
   createSixPhotos,
 } from '../../../test/backupSupport';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton } from '../../../test/userActions';
 import { flushPromises, renderApp } from '../../../test/renderApp';
 
 const sampleLedger = attachSixPhotos(createSampleLedger());
