@@ -42,7 +42,7 @@ export function Photo({
     <Image
       testID="photo"
       source={{ uri: photoStorage.getPhotoUri(photoPath) }}
-      alt=""
+      accessibilityLabel=""
       recyclingKey={photoPath}
       contentFit={contentFit}
       // A disk cache would keep a copy of the photo after it is deleted.

@@ -38,7 +38,12 @@ export function Dialog({
       <View style={styles.container}>
         <Scrim />
         <View style={styles.card} onAccessibilityEscape={onCancel}>
-          <ScrollView contentContainerStyle={styles.body} alwaysBounceVertical={false}>
+          <ScrollView
+            // Focusable, so that a keyboard can scroll a long message.
+            tabIndex={0}
+            contentContainerStyle={styles.body}
+            alwaysBounceVertical={false}
+          >
             <Text role="heading" variant="screenTitle">
               {title}
             </Text>
