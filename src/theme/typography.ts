@@ -47,7 +47,29 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** Text follows the system size up to 200%. Display sizes are large already, and scale less. */
+/** For a header, which does not scroll: at full scale a long name would fill a small screen. */
+export const HEADER_FONT_SCALE = 1.3;
+
+/** The width of a digit as a fraction of the font size. */
+const DIGIT_WIDTH_RATIO = 0.62;
+
+function getFontSize(variant: TextVariant): number {
+  return typography[variant].fontSize ?? 0;
+}
+
+/** Text follows the system size up to 200%. Larger sizes scale less, and stay above body text. */
 export function getMaximumFontScale(variant: TextVariant): number {
-  return (typography[variant].fontSize ?? 0) > 20 ? 1.3 : 2;
+  const fontSize = getFontSize(variant);
+  if (fontSize > 20) return 1.3;
+  return fontSize === 20 ? 1.6 : 2;
+}
+
+/** A number cannot wrap, so a long one scales only as far as it fits in `availableWidth`. */
+export function getNumberFontScale(
+  variant: TextVariant,
+  text: string,
+  availableWidth: number,
+): number {
+  const textWidth = text.length * getFontSize(variant) * DIGIT_WIDTH_RATIO;
+  return Math.max(1, Math.min(getMaximumFontScale(variant), availableWidth / textWidth));
 }

@@ -4,6 +4,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useGoBack } from '@/hooks/useGoBack';
+import { HEADER_FONT_SCALE } from '@/theme/typography';
 
 interface HeaderProps {
   title?: string;
@@ -29,13 +30,16 @@ export function Header({ title, subtitle, leading, children }: HeaderProps): Rea
       {leading && <LeadingButton kind={leading} />}
       <Column grow>
         {title ? (
-          <Text role="heading" variant={leading ? 'screenTitle' : 'tabTitle'}>
+          <Text
+            role="heading"
+            variant={leading ? 'screenTitle' : 'tabTitle'}
+            maxFontSizeMultiplier={HEADER_FONT_SCALE}
+          >
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          // The header does not scroll, so at full scale a long name would fill a small screen.
-          <Text variant="secondary" color="secondary" maxFontSizeMultiplier={1.3}>
+          <Text variant="secondary" color="secondary" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

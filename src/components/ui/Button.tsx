@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { TextColor } from '@/theme/palettes';
 import { radius, spacing } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/useTheme';
@@ -45,6 +46,7 @@ export function Button({
   disabled,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const color = TEXT_COLORS[variant];
   return (
     <Touchable
@@ -54,7 +56,7 @@ export function Button({
       style={[styles.button, styles[variant]]}
     >
       {variant === 'primary' && <PrimaryFill borderRadius={radius.md} />}
-      {icon && <Icon name={icon} size={18} color={color} />}
+      {icon && !isCompact && <Icon name={icon} size={18} color={color} />}
       <Text variant={variant === 'link' ? 'label' : 'button'} color={color} align="center">
         {title}
       </Text>

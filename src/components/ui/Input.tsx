@@ -2,7 +2,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { radius, spacing } from '@/theme/tokens';
-import { getMaximumFontScale, typography } from '@/theme/typography';
+import { getMaximumFontScale, getNumberFontScale, typography } from '@/theme/typography';
 import { createStylesHook, useTheme } from '@/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -18,6 +18,9 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
   isCentered?: boolean;
   ref?: Ref<TextInput>;
 }
+
+/** What a full-width field leaves between its prefix and suffix on the narrowest phone. */
+const NARROWEST_NUMBER_WIDTH = 150;
 
 export function Input({
   label,
@@ -54,7 +57,11 @@ export function Input({
         keyboardAppearance={scheme}
         placeholderTextColor={colors.muted}
         selectionColor={colors.primaryEnd}
-        maxFontSizeMultiplier={getMaximumFontScale('input')}
+        maxFontSizeMultiplier={
+          props.inputMode === 'decimal'
+            ? getNumberFontScale('input', props.value ?? '', NARROWEST_NUMBER_WIDTH)
+            : getMaximumFontScale('input')
+        }
         // On an iOS number pad, which has no return key, this adds a Done bar.
         returnKeyType={props.multiline ? undefined : 'done'}
         onFocus={(event) => {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { joinSpoken } from '@/text/phrases';
 import type { Tone } from '@/theme/palettes';
 import { radius, spacing } from '@/theme/tokens';
@@ -11,8 +12,17 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export function RowIcon({ name, tone = 'neutral' }: { name: IconName; tone?: Tone }): ReactElement {
+/** Decorative, so it gives its room to the text when that is large. */
+export function RowIcon({
+  name,
+  tone = 'neutral',
+}: {
+  name: IconName;
+  tone?: Tone;
+}): ReactElement | null {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
+  if (isCompact) return null;
   return (
     <View style={[styles.icon, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={name} size={18} color={tone} />
@@ -47,11 +57,12 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps): ReactElement {
+  const isCompact = useIsCompact();
   const content = (
     <>
       {leading}
       <SplitRow grow>
-        <Column style={styles.text}>
+        <Column style={[styles.text, isCompact && styles.fullWidthText]}>
           <Text variant="button">{title}</Text>
           {subtitle ? (
             <Text variant="secondary" color="muted">
@@ -82,6 +93,7 @@ export function Chevron(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: spacing.xxs },
+  fullWidthText: { flexBasis: '100%' },
   icon: {
     width: 36,
     height: 36,

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { contentColumn, GUTTER, motion, radius, spacing } from '@/theme/tokens';
+import { HEADER_FONT_SCALE } from '@/theme/typography';
 import { createStylesHook } from '@/theme/useTheme';
 
 import { Column, Row } from './Flex';
@@ -68,20 +69,25 @@ export function SheetPanel({
         keyboardVerticalOffset={spacing.lg - bottomPadding}
         style={[styles.container, { paddingTop: insets.top + spacing.md }]}
       >
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[styles.panel, { paddingBottom: bottomPadding }, offsetStyle]}
-        >
+        <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, offsetStyle]}>
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.header}>
               <View style={styles.handle} />
               <Row>
                 <Column grow>
-                  <Text role="heading" variant="screenTitle">
+                  <Text
+                    role="heading"
+                    variant="screenTitle"
+                    maxFontSizeMultiplier={HEADER_FONT_SCALE}
+                  >
                     {title}
                   </Text>
                   {subtitle ? (
-                    <Text variant="secondary" color="secondary">
+                    <Text
+                      variant="secondary"
+                      color="secondary"
+                      maxFontSizeMultiplier={HEADER_FONT_SCALE}
+                    >
                       {subtitle}
                     </Text>
                   ) : null}
@@ -93,20 +99,20 @@ export function SheetPanel({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomPadding }]}
           >
             {children}
           </ScrollView>
           {footer ? (
             <Column
               gap="sm"
-              style={styles.footer}
+              style={[styles.footer, { paddingBottom: bottomPadding }]}
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             >
               {footer}
             </Column>
           ) : null}
-          <ToastOutlet bottomOffset={bottomPadding + footerHeight} />
+          <ToastOutlet bottomOffset={footer ? footerHeight : bottomPadding} />
         </Animated.View>
       </KeyboardAvoidingView>
     </GestureHandlerRootView>

@@ -51,9 +51,10 @@ export function SummaryHeadline({
   title: string;
   figure?: string;
 }): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <SplitRow align="flex-start">
-      <Text variant="rowTitle" style={styles.title}>
+      <Text variant="rowTitle" style={isCompact ? styles.fullWidthTitle : styles.title}>
         {title}
       </Text>
       {figure ? <Text variant="figure">{figure}</Text> : null}
@@ -65,4 +66,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md },
   inline: { flexDirection: 'row', alignItems: 'center' },
   title: { flexGrow: 1, flexBasis: '55%' },
+  fullWidthTitle: { flexBasis: '100%' },
 });

@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { TextColor } from '@/theme/palettes';
-import { getMaximumFontScale, typography, type TextVariant } from '@/theme/typography';
+import {
+  getMaximumFontScale,
+  getNumberFontScale,
+  typography,
+  type TextVariant,
+} from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 export interface TextProps extends NativeTextProps {
@@ -14,6 +19,16 @@ export interface TextProps extends NativeTextProps {
 /** Shrinks inside a row, so that long text wraps instead of overflowing. */
 const WRAPPING_STYLE = { flexShrink: 1, minWidth: 0 };
 
+/** The content width of a card on the narrowest phone. */
+const NARROWEST_LINE_WIDTH = 254;
+
+function getFontScaleLimit(variant: TextVariant, children: TextProps['children']): number {
+  const isFigure = 'fontVariant' in typography[variant];
+  return isFigure && typeof children === 'string'
+    ? getNumberFontScale(variant, children, NARROWEST_LINE_WIDTH)
+    : getMaximumFontScale(variant);
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -24,7 +39,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaximumFontScale(variant)}
+      maxFontSizeMultiplier={getFontScaleLimit(variant, props.children)}
       style={[
         typography[variant],
         WRAPPING_STYLE,

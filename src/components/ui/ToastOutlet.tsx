@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToastStore } from '@/state/toastStore';
 import { contentColumn, GUTTER, motion, radius, spacing } from '@/theme/tokens';
@@ -22,6 +23,7 @@ const ACTION_DISPLAY_DURATION_MS = 10_000;
  */
 export function ToastOutlet({ bottomOffset }: { bottomOffset: number }): ReactElement | null {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const store = useToastStore();
   const outletId = useId();
   const toast = useStore(store, ({ toast, outletIds }) =>
@@ -49,7 +51,11 @@ export function ToastOutlet({ bottomOffset }: { bottomOffset: number }): ReactEl
     <View style={[styles.position, { bottom: bottomOffset + spacing.sm }]}>
       <Animated.View entering={FadeInDown.duration(motion.quick.duration)} style={styles.toast}>
         <Icon name={tone === 'success' ? 'checkmark-circle' : 'alert-circle'} color={tone} />
-        <Text role="alert" variant="label" style={styles.message}>
+        <Text
+          role="alert"
+          variant="label"
+          style={[styles.message, isCompact && styles.fullWidthMessage]}
+        >
           {message}
         </Text>
         {action && (
@@ -72,6 +78,8 @@ const useStyles = createStylesHook((colors) => ({
   toast: {
     ...contentColumn,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: 52,
@@ -80,8 +88,10 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: colors.borderStrong,
-    backgroundColor: colors.card,
+    backgroundColor: colors.raised,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
-  message: { flex: 1 },
+  message: { flexGrow: 1, flexBasis: 0 },
+  // Leaves room for the icon only, which puts the action on the next line.
+  fullWidthMessage: { flexBasis: '85%' },
 }));
