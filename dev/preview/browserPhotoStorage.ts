@@ -30,6 +30,11 @@ function encodeJpeg(canvas: HTMLCanvasElement): Promise<Blob> {
   });
 }
 
+/** Converts any image that the browser can decode to the stored format. */
+export async function encodePhoto(uri: string): Promise<Blob> {
+  return encodeJpeg(await drawScaledImage(uri, STORED_PHOTO_SIZE));
+}
+
 /** With `isPersistent`, photos are also kept in IndexedDB and survive a reload. */
 export async function createBrowserPhotoStorage(isPersistent: boolean): Promise<PhotoStorage> {
   const store = isPersistent ? createStore('kintsugi-preview', 'photos') : null;
@@ -53,8 +58,7 @@ export async function createBrowserPhotoStorage(isPersistent: boolean): Promise<
   return {
     async importPhoto(temporaryUri) {
       const photoPath = `photos/${createFakeId()}.jpg`;
-      const canvas = await drawScaledImage(temporaryUri, STORED_PHOTO_SIZE);
-      await storePhoto(photoPath, await encodeJpeg(canvas));
+      await storePhoto(photoPath, await encodePhoto(temporaryUri));
       return photoPath;
     },
     getPhotoUri: (photoPath) => photosByPath.get(photoPath)?.uri ?? MISSING_PHOTO_URI,

@@ -12,6 +12,7 @@ import { chooseFile } from './chooseFile';
 import { createPreviewStorage } from './createPreviewStorage';
 import { showNotificationBanner } from './notificationBanner';
 import type { PreviewParameters } from './parameters';
+import { addSimulatedFaults } from './simulatedFaults';
 
 async function choosePhoto(): Promise<PickPhotoResult> {
   const file = await chooseFile('image/*');
@@ -33,7 +34,7 @@ function createPreviewReminders(parameters: PreviewParameters): Reminders {
 
 /** The fakes, with a browser implementation wherever a person needs to see or keep the result. */
 export async function createPreviewServices(parameters: PreviewParameters): Promise<Services> {
-  return {
+  const services = {
     ...createFakeServices(),
     ...(await createPreviewStorage(parameters)),
     reminders: createPreviewReminders(parameters),
@@ -41,4 +42,5 @@ export async function createPreviewServices(parameters: PreviewParameters): Prom
     files: createBrowserFiles(),
     DateTimePicker: BrowserDateTimePicker,
   };
+  return addSimulatedFaults(services, parameters);
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Ledger } from '@/domain/schema';
+import type { PhotoStorage } from '@/services/photos';
 import type { Services } from '@/services/services';
 import { createDraftStorage } from '@/storage/draftStorage';
 import type { LedgerRepository } from '@/storage/ledgerRepository';
@@ -10,7 +11,9 @@ import { createFakeRepository } from '../fakes/fakeRepository';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 import { generateLedger } from '../fixtures/generateLedger';
 import { createNamedFixture } from '../fixtures/namedFixtures';
-import { createBrowserPhotoStorage } from './browserPhotoStorage';
+import { PHOTO_SUBJECTS } from '../fixtures/photoFixtures';
+import { createBrowserPhotoStorage, encodePhoto } from './browserPhotoStorage';
+import { drawPhoto } from './drawPhoto';
 import type { PreviewParameters } from './parameters';
 
 function createInitialLedger({ fixture, pieceCount, seed }: PreviewParameters): Ledger | undefined {
@@ -37,6 +40,13 @@ async function createMemoryRepository(
   return createPagedRepository(storage);
 }
 
+async function writeFixturePhotos(photoStorage: PhotoStorage): Promise<void> {
+  for (const [photoPath, subject] of Object.entries(PHOTO_SUBJECTS)) {
+    const photo = await encodePhoto(drawPhoto(subject));
+    await photoStorage.writePhoto(photoPath, new Uint8Array(await photo.arrayBuffer()));
+  }
+}
+
 async function rejectWrite(): Promise<never> {
   throw new Error('Simulated write failure (failWrites=1)');
 }
@@ -48,11 +58,13 @@ export async function createPreviewStorage(
   const repository = memoryRepository ?? createPagedRepository(AsyncStorage);
   // An in-memory ledger must not see the persistent photos: the launch would delete them as unused.
   const isPersistent = memoryRepository === null;
+  const photoStorage = await createBrowserPhotoStorage(isPersistent);
+  if (parameters.fixture === 'photos') await writeFixturePhotos(photoStorage);
   return {
     repository: parameters.failWrites
       ? { ...repository, saveLedger: rejectWrite, replaceLedger: rejectWrite }
       : repository,
     draftStorage: createDraftStorage(isPersistent ? AsyncStorage : createMemoryStorage()),
-    photoStorage: await createBrowserPhotoStorage(isPersistent),
+    photoStorage,
   };
 }

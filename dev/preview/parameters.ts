@@ -11,10 +11,14 @@ const previewParametersSchema = z.object({
   fixture: z.enum(FIXTURE_NAMES).optional(),
   storage: z.enum(['unreadable', 'newer']).optional(),
   failWrites: flag,
+  failFiles: flag,
+  failRender: flag,
+  stallAfterPhotos: count.optional(),
   reminderDelaySeconds: count.default(0),
   notifications: z.enum(['granted', 'denied', 'undetermined']).default('granted'),
   camera: z.enum(['granted', 'denied']).default('granted'),
   insets: flag,
+  fontScale: z.coerce.number().positive().optional(),
 });
 
 export type PreviewParameters = z.infer<typeof previewParametersSchema>;
