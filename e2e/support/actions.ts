@@ -30,14 +30,12 @@ export async function selectTab(page: Page, name: string): Promise<void> {
 }
 
 /** Presses the button, then answers the file chooser that it opens. */
-export async function chooseFile(
-  page: Page,
-  buttonName: Name,
-  file: { name: string; buffer: Buffer },
-): Promise<void> {
+export async function chooseFile(page: Page, buttonName: Name, content: Buffer): Promise<void> {
   const chooserPromise = page.waitForEvent('filechooser');
   await pressButtons(page, buttonName);
-  await (await chooserPromise).setFiles({ ...file, mimeType: 'application/octet-stream' });
+  await (
+    await chooserPromise
+  ).setFiles({ name: 'chosen', mimeType: 'application/octet-stream', buffer: content });
 }
 
 /** Presses the button and returns the content of the file that it downloads. */

@@ -4,6 +4,8 @@ import which from 'which';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+export const TABLET_VIEWPORT = { width: 820, height: 1180 };
 
 function findChromium(): string {
   const executablePath =
