@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -43,7 +44,11 @@ function LeaveGuard<Values extends FieldValues, Output>({
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(isDirty && !form.isClosing, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isDirty && !form.isClosing, ({ data }) => {
+    // The dialog does not avoid the keyboard.
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
 
   if (!blockedAction) return null;
   return (

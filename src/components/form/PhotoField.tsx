@@ -41,18 +41,23 @@ export function PhotoField<Values extends FieldValues & { photoUri: string | nul
             icon="camera-outline"
             title="Take photo"
             disabled={isPicking}
-            onPress={() => addPhoto('camera')}
+            onPress={() => form.trackPendingEdit(addPhoto('camera'))}
           />
         )}
         <Button
           icon="images-outline"
           title="Choose photo"
           disabled={isPicking}
-          onPress={() => addPhoto('library')}
+          onPress={() => form.trackPendingEdit(addPhoto('library'))}
         />
       </EqualColumns>
       {photoPath !== null && (
         <Button variant="quiet" title="Remove photo" onPress={() => field.onChange(null)} />
+      )}
+      {isPicking && (
+        <Text variant="secondary" color="muted">
+          Adding photo…
+        </Text>
       )}
       {isCameraDenied && (
         <Text variant="secondary" color="muted">

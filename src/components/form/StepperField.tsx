@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { playHaptic } from '@/hooks/haptics';
 import { useFormatter } from '@/hooks/useFormatter';
+import { LIMITS } from '@/domain/limits';
 import { readNumberField, type NumberFieldValue, type NumberRules } from '@/text/fieldSchemas';
 
 import type { FormFieldProps } from './fieldProps';
@@ -40,7 +41,10 @@ export function StepperField<Values extends FieldValues, Output>({
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const number = readNumberField(value, rules, useFormatter()) ?? 0;
+  const { affixes, increment, maximum = Infinity } = rules;
+  // A typed number that breaks a rule, such as 1.3 hours, is still where stepping starts from.
+  const lenientRules = { affixes, decimalCount: LIMITS.quantityDecimals };
+  const number = readNumberField(value, lenientRules, useFormatter()) ?? 0;
   const hint = getHint?.(number);
 
   function changeValue(nextValue: NumberFieldValue): void {
@@ -50,7 +54,9 @@ export function StepperField<Values extends FieldValues, Output>({
 
   function stepValue(direction: 1 | -1): void {
     playHaptic('selection');
-    changeValue(number + direction * (rules.increment?.size ?? 1));
+    const size = increment?.size ?? 1;
+    const stepCount = direction === 1 ? Math.floor(number / size) : Math.ceil(number / size);
+    changeValue(Math.min((stepCount + direction) * size, maximum));
   }
 
   return (
@@ -88,7 +94,7 @@ export function StepperField<Values extends FieldValues, Output>({
             variant="inset"
             icon="add"
             label={`Increase ${label.toLowerCase()}`}
-            disabled={number >= (rules.maximum ?? Infinity)}
+            disabled={number >= maximum}
             onPress={() => stepValue(1)}
           />
         </Row>

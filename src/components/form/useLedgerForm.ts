@@ -24,6 +24,8 @@ export interface LedgerForm<Values extends FieldValues, Output> extends UseFormR
 > {
   /** Validates, then calls `save`. Ignored while a save is running and after one succeeded. */
   submit: (save: (output: Output) => Promise<SaveResult>) => Promise<void>;
+  /** Makes `submit` wait for `edit`, which sets a value later and must not reject. */
+  trackPendingEdit: (edit: Promise<void>) => void;
   /** Closes the form without saving or asking, for when its record has been deleted. */
   abandon: () => void;
   isClosing: boolean;
@@ -48,6 +50,7 @@ export function useLedgerForm<Values extends FieldValues, Output extends FieldVa
   });
   // A ref, because the second tap of a double tap arrives before any state has rendered.
   const isLocked = useRef(false);
+  const pendingEdit = useRef<Promise<void>>(undefined);
   const [isClosing, setIsClosing] = useState(false);
   const [saveErrorMessage, setSaveErrorMessage] = useState<string>();
 
@@ -60,6 +63,7 @@ export function useLedgerForm<Values extends FieldValues, Output extends FieldVa
     if (isLocked.current) return;
     isLocked.current = true;
     setSaveErrorMessage(undefined);
+    await pendingEdit.current;
 
     let result: SaveResult | undefined;
     await form.handleSubmit(async (output) => {
@@ -74,5 +78,16 @@ export function useLedgerForm<Values extends FieldValues, Output extends FieldVa
     }
   }
 
-  return { ...form, submit, abandon: () => setIsClosing(true), isClosing, saveErrorMessage };
+  function trackPendingEdit(edit: Promise<void>): void {
+    pendingEdit.current = edit;
+  }
+
+  return {
+    ...form,
+    submit,
+    trackPendingEdit,
+    abandon: () => setIsClosing(true),
+    isClosing,
+    saveErrorMessage,
+  };
 }
