@@ -7,11 +7,15 @@ import { flushPromises } from './renderApp';
 
 type AccessibleName = string | RegExp;
 
+function findTopOverlay() {
+  return screen.root.findAll((node) => String(node.type) === 'Modal').at(-1);
+}
+
 /** Matches by label first, because `getByRole` with a name is slow on a large screen. */
 export function getControl(role: string, name: AccessibleName) {
   const controls = screen.queryAllByLabelText(name).filter((node) => node.props.role === role);
   // An open dialog or sheet covers the screen, and can repeat a name such as "Save" or "Close".
-  const topOverlay = screen.root.findAll((node) => String(node.type) === 'Modal').at(-1);
+  const topOverlay = findTopOverlay();
   const reachableControls = controls.filter(
     (control) => !topOverlay || topOverlay.findAll((node) => node === control).length > 0,
   );
@@ -63,7 +67,7 @@ export async function pickDate(label: string, dateText: string) {
   await flushPromises();
 }
 
-/** What Android's back button and the iOS edge swipe dispatch. */
+/** What the iOS edge swipe dispatches, and Android's back button with no overlay open. */
 export async function navigateBack() {
   act(() => router.back());
   await flushPromises();
@@ -83,4 +87,12 @@ export function listLabels(pattern: RegExp): string[] {
   return screen
     .queryAllByLabelText(pattern)
     .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+}
+
+/** Android's back button, which goes to the top sheet or dialog before the navigator. */
+export async function pressAndroidBack() {
+  const topOverlay = findTopOverlay();
+  if (!topOverlay) return navigateBack();
+  fireEvent(topOverlay, 'requestClose');
+  await flushPromises();
 }

@@ -1,7 +1,13 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 
 /** Goes back, or to the Bench when a link opened this screen with nothing behind it. */
 export function useGoBack(): () => void {
   const router = useRouter();
-  return () => (router.canGoBack() ? router.back() : router.replace('/'));
+  const navigation = useNavigation();
+  return () => {
+    // A second tap while this screen slides away would close the screen behind it too.
+    if (!navigation.isFocused()) return;
+    if (router.canGoBack()) router.back();
+    else router.replace('/');
+  };
 }

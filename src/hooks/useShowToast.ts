@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { useToastStore, type Toast } from '@/state/toastStore';
 
 import { playHaptic } from './haptics';
@@ -6,6 +8,7 @@ export function useShowToast(): (toast: Toast) => void {
   const store = useToastStore();
   return (toast) => {
     playHaptic(toast.tone);
+    AccessibilityInfo.announceForAccessibility(toast.message);
     store.setState({ toast });
   };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 
@@ -14,6 +15,8 @@ interface OverlayProps {
 
 /** An edge-to-edge modal window. On iOS, one opened from another must be rendered inside it. */
 export function Overlay({ label, isVisible, onClose, children }: OverlayProps): ReactElement {
+  // A modal window would otherwise cover a screen that a tapped reminder opens above its own.
+  const isScreenFocused = useIsFocused();
   return (
     <Modal
       transparent
@@ -21,7 +24,7 @@ export function Overlay({ label, isVisible, onClose, children }: OverlayProps): 
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
-      visible={isVisible}
+      visible={isVisible && isScreenFocused}
       onRequestClose={onClose}
     >
       {children}

@@ -11,6 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useScrollToFocusedInput } from '@/hooks/useScrollToFocusedInput';
 import { contentColumn, GUTTER, motion, radius, spacing } from '@/theme/tokens';
 import { HEADER_FONT_SCALE } from '@/theme/typography';
 import { createStylesHook } from '@/theme/useTheme';
@@ -46,6 +47,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const bottomPadding = Math.max(insets.bottom, spacing.lg);
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useScrollToFocusedInput();
 
   const offset = useSharedValue(ENTRY_OFFSET);
   useEffect(() => {
@@ -97,6 +99,7 @@ export function SheetPanel({
             </View>
           </GestureDetector>
           <ScrollView
+            ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomPadding }]}

@@ -4,7 +4,6 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useIsCompact } from '@/hooks/useIsCompact';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToastStore } from '@/state/toastStore';
 import { contentColumn, GUTTER, motion, radius, spacing } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/useTheme';
@@ -42,8 +41,6 @@ export function ToastOutlet({ bottomOffset }: { bottomOffset: number }): ReactEl
     const timer = setTimeout(() => store.setState({ toast: null }), durationMs);
     return () => clearTimeout(timer);
   }, [store, toast]);
-
-  useAnnouncement(toast?.message);
 
   if (toast === null) return null;
   const { message, tone, action } = toast;

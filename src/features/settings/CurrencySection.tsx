@@ -23,7 +23,11 @@ const currencySymbolSchema = createTextSchema(
 export function CurrencySection(): ReactElement {
   const runCommand = useRunCommand();
   const decimalCount = useLedger((ledger) => ledger.settings.currencyFractionDigits);
-  const { error, inputProps } = useAutoSavedSetting('currencySymbol', currencySymbolSchema);
+  const { error, inputProps } = useAutoSavedSetting(
+    'currencySymbol',
+    'Currency symbol',
+    currencySymbolSchema,
+  );
   return (
     <Section title="Money">
       <ListCard>

@@ -14,7 +14,7 @@ import { useLedger } from '@/state/LedgerStoreContext';
 import { MATERIAL_LABELS } from '@/text/labels';
 import { createOptions } from '@/text/phrases';
 
-import { getDefaultYield, type JarForm } from './jarForm';
+import { clearPackFields, getDefaultYield, type JarForm } from './jarForm';
 import { MeasuredYieldNotice } from './MeasuredYieldNotice';
 import { PackCalculator } from './PackCalculator';
 
@@ -35,6 +35,7 @@ export function JarFormFields({ form, jar }: JarFormFieldsProps): ReactElement {
   function prefillYield(nextMaterial: Material): void {
     if (!jar && form.getValues('yieldCmPerUnit') === getDefaultYield(material)) {
       form.setValue('yieldCmPerUnit', getDefaultYield(nextMaterial));
+      form.clearErrors('yieldCmPerUnit');
     }
   }
 
@@ -68,6 +69,7 @@ export function JarFormFields({ form, jar }: JarFormFieldsProps): ReactElement {
           name="pricePerUnit"
           label="Price per unit"
           suffix={`/${unit}`}
+          onValueChange={() => clearPackFields(form)}
         />
         <NumberField
           control={control}
@@ -78,7 +80,7 @@ export function JarFormFields({ form, jar }: JarFormFieldsProps): ReactElement {
         />
       </EqualColumns>
       {jar && <MeasuredYieldNotice form={form} jar={jar} />}
-      <PackCalculator form={form} unit={unit} savedPrice={jar?.pricePerUnit} />
+      <PackCalculator form={form} unit={unit} />
       <EqualColumns gap="md">
         <NumberField
           control={control}

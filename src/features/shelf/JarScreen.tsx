@@ -22,7 +22,7 @@ import { spacing } from '@/theme/tokens';
 
 import { HistoryRow } from './HistoryRow';
 import { JarActions } from './JarActions';
-import { createJarFormSchema, getJarFormValues, type JarForm } from './jarForm';
+import { clearPackFields, createJarFormSchema, getJarFormValues, type JarForm } from './jarForm';
 import { JarFormFields } from './JarFormFields';
 import { StockCard } from './StockCard';
 
@@ -47,6 +47,12 @@ function JarEditor({
     onClose: useGoBack(),
   });
 
+  /** Otherwise Save would write the price from before the restock back. */
+  function applyRestockPrice(pricePerUnit: number): void {
+    form.resetField('pricePerUnit', { defaultValue: pricePerUnit });
+    clearPackFields(form);
+  }
+
   return (
     <FormScreen
       form={form}
@@ -66,11 +72,7 @@ function JarEditor({
         )}
         ListHeaderComponent={
           <Column gap="md" style={{ paddingBottom: spacing.sm }}>
-            <StockCard
-              jar={jar}
-              // Otherwise Save would write the price from before the restock back.
-              onPriceChange={(price) => form.resetField('pricePerUnit', { defaultValue: price })}
-            />
+            <StockCard jar={jar} onPriceChange={applyRestockPrice} />
             <Section title="Details">
               <JarFormFields form={form} jar={jar} />
               <JarActions jar={jar} onBeforeDelete={onBeforeDelete} onDeleted={form.abandon} />

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 
 import { NumberField } from '@/components/form/NumberField';
 import { Button } from '@/components/ui/Button';
@@ -8,28 +9,38 @@ import { Text } from '@/components/ui/Text';
 import type { Unit } from '@/domain/schema';
 import { calculatePackUnitPrice } from '@/domain/stock';
 import { useFormatter } from '@/hooks/useFormatter';
-import { getMoneyRules, readNumberField } from '@/text/fieldSchemas';
+import { getMoneyRules, readNumberField, type NumberFieldValue } from '@/text/fieldSchemas';
 
 import { getPackSizeRules, type JarForm } from './jarForm';
 
 interface PackCalculatorProps {
   form: JarForm;
   unit: Unit;
-  /** The price to show again while the pack is incomplete. Left out for a new jar. */
-  savedPrice?: number;
 }
 
 /** Fills in the price per unit, unrounded, from the size and price of a pack. */
-export function PackCalculator({ form, unit, savedPrice }: PackCalculatorProps): ReactElement {
+export function PackCalculator({ form, unit }: PackCalculatorProps): ReactElement {
   const formatter = useFormatter();
+  const { isSubmitted } = useFormState({ control: form.control });
   const [isExpanded, setIsExpanded] = useState(false);
+  /** The last calculated price, and the price it replaced, which an incomplete pack restores. */
+  const replacement = useRef<{ calculatedPrice: number; originalPrice: NumberFieldValue }>(null);
 
   function updateUnitPrice(): void {
     const size = readNumberField(form.getValues('packSize'), getPackSizeRules(unit), formatter);
     const price = readNumberField(form.getValues('packPrice'), getMoneyRules(formatter), formatter);
-    const unitPrice = size === null || price === null ? null : calculatePackUnitPrice(size, price);
-    form.setValue('pricePerUnit', unitPrice ?? savedPrice ?? '', { shouldDirty: true });
-    form.clearErrors('pricePerUnit');
+    const currentPrice = form.getValues('pricePerUnit');
+    const originalPrice =
+      replacement.current?.calculatedPrice === currentPrice
+        ? replacement.current.originalPrice
+        : currentPrice;
+    const calculatedPrice =
+      size === null || price === null ? null : calculatePackUnitPrice(size, price);
+    replacement.current = calculatedPrice === null ? null : { calculatedPrice, originalPrice };
+
+    form.setValue('pricePerUnit', calculatedPrice ?? originalPrice, { shouldDirty: true });
+    // Either pack field can resolve an error that is shown at one of the other two.
+    if (isSubmitted) void form.trigger(['pricePerUnit', 'packSize', 'packPrice']);
   }
 
   if (!isExpanded) {

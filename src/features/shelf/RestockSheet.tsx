@@ -12,6 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { restockJar } from '@/domain/commands/jars';
+import { LIMITS } from '@/domain/limits';
 import type { Jar } from '@/domain/schema';
 import { calculateAverageUnitPrice, calculatePackUnitPrice } from '@/domain/stock';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -68,7 +69,11 @@ function createRestockSchema(
               average: calculateAverageUnitPrice(jar, quantity, packPrice),
               pack: calculatePackUnitPrice(quantity, packPrice),
             },
-    }));
+    }))
+    .refine(({ unitPrices }) => unitPrices === null || unitPrices.pack <= LIMITS.amount, {
+      path: ['packPrice'],
+      message: `That is over ${formatter.formatUnitPrice(LIMITS.amount, jar.unit)}`,
+    });
 }
 
 interface RestockSheetProps {

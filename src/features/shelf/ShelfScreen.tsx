@@ -54,7 +54,13 @@ export function ShelfScreen(): ReactElement {
   const { formatMoney } = useFormatter();
   const jars = useLedger((ledger) => ledger.jars);
   const decimalCount = useLedger((ledger) => ledger.settings.currencyFractionDigits);
-  const addJar = (): void => router.navigate('/jar/new');
+
+  function addJar(): void {
+    // Low or Archived would hide the new jar once it is saved.
+    router.setParams({ filter: 'all' });
+    router.navigate('/jar/new');
+  }
+
   if (jars.length === 0) return <EmptyShelf onAddJar={addJar} />;
 
   const filter = SHELF_FILTERS.find(({ value }) => value === params.filter) ?? SHELF_FILTERS[0];

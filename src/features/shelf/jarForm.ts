@@ -63,6 +63,12 @@ export function getJarFormValues(jar: Jar | undefined, material: Material): JarF
   };
 }
 
+/** Call when the price comes from elsewhere, so that the form shows no pack that contradicts it. */
+export function clearPackFields(form: JarForm): void {
+  form.resetField('packSize');
+  form.resetField('packPrice');
+}
+
 export function createJarFormSchema(
   unit: Unit,
   formatter: Formatter,

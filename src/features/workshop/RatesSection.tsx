@@ -20,7 +20,7 @@ interface RateFieldProps {
 function RateField({ name, label, period }: RateFieldProps): ReactElement {
   const formatter = useFormatter();
   const schema = createNumberSchema(getMoneyRules(formatter, period), formatter);
-  const { error, inputProps } = useAutoSavedSetting(name, schema);
+  const { error, inputProps } = useAutoSavedSetting(name, label, schema);
   return (
     <Field title={label} error={error}>
       <NumberInput isMoney label={label} suffix={`/${period}`} placeholder="0" {...inputProps} />

@@ -8,6 +8,7 @@ import {
 import type { OpenCure } from '@/domain/curing';
 import { useRunCommand } from '@/hooks/useRunCommand';
 import { useShowToast } from '@/hooks/useShowToast';
+import type { Toast } from '@/state/toastStore';
 import { formatCount } from '@/text/formatter';
 
 export interface CuringBoxActions {
@@ -22,9 +23,11 @@ export function useCuringBoxActions(): CuringBoxActions {
 
   async function applyWithUndo(changes: readonly CureChange[], message: string): Promise<void> {
     if (changes.length === 0 || !(await runCommand(applyCureChanges, changes))) return;
-    const undoChanges = (): void =>
-      void runCommand(applyCureChanges, changes.map(invertCureChange));
-    showToast({ tone: 'success', message, action: { label: 'Undo', onPress: undoChanges } });
+    const undoAction: Toast['action'] = {
+      label: 'Undo',
+      onPress: () => void runCommand(applyCureChanges, changes.map(invertCureChange), undoAction),
+    };
+    showToast({ tone: 'success', message, action: undoAction });
   }
 
   return {
@@ -32,7 +35,7 @@ export function useCuringBoxActions(): CuringBoxActions {
       const changes = cures.flatMap((cure) => planTakeOut(cure) ?? []);
       const pieceCount = new Set(changes.map((change) => change.pieceId)).size;
       const subject =
-        cures.length === 1 ? cures[0]?.repair.piece.name : formatCount(pieceCount, 'piece');
+        pieceCount === 1 ? cures[0]?.repair.piece.name : formatCount(pieceCount, 'piece');
       return applyWithUndo(changes, `${subject} taken out`);
     },
     addOneMoreDay(cure) {
