@@ -82,10 +82,18 @@ export async function changeAppState(status: AppStateStatus) {
   await flushPromises();
 }
 
+/** A list recycles its rows, so their order in the tree is not their order on the screen. */
+function getRowIndex(element: ReturnType<typeof getControl> | null): number {
+  if (element === null) return -1;
+  const isListCell = typeof element.type === 'string' && 'index' in element.props;
+  return isListCell ? element.props.index : getRowIndex(element.parent);
+}
+
 /** The labels of the controls or groups that match, in screen order. */
 export function listLabels(pattern: RegExp): string[] {
   return screen
     .queryAllByLabelText(pattern)
+    .sort((left, right) => getRowIndex(left) - getRowIndex(right))
     .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
 }
 
