@@ -7,7 +7,8 @@ export function useGoBack(): () => void {
   return () => {
     // A second tap while this screen slides away would close the screen behind it too.
     if (!navigation.isFocused()) return;
-    if (router.canGoBack()) router.back();
+    // Unlike router.back, which is queued, this takes effect before a second tap is handled.
+    if (navigation.canGoBack()) navigation.goBack();
     else router.replace('/');
   };
 }

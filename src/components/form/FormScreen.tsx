@@ -1,5 +1,10 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import {
+  StackActions,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from 'expo-router/react-navigation';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -42,11 +47,16 @@ function LeaveGuard<Values extends FieldValues, Output>({
   form: LedgerForm<Values, Output>;
 }): ReactElement | null {
   const navigation = useNavigation();
+  const route = useRoute();
   const { isDirty } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(isDirty && !form.isClosing, ({ data }) => {
     // The dialog does not avoid the keyboard.
     Keyboard.dismiss();
+    // A link on a screen above can dismiss this one too, and the dialog shows only on top.
+    const routes = navigation.getState()?.routes ?? [];
+    const coveringCount = routes.length - 1 - routes.findIndex(({ key }) => key === route.key);
+    if (coveringCount > 0) navigation.dispatch(StackActions.pop(coveringCount));
     setBlockedAction(data.action);
   });
 

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createLedgerFixture } from '../../../test/ledgerFixture';
-import { flushPromises, renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
 import {
+  doubleTapButton,
   fillFields,
   getControl,
   openTab,
@@ -99,13 +100,10 @@ test('the sheet shows the version', async () => {
   expect(screen.getByText(`Kintsugi Repair Ledger ${device.appVersion}`)).toBeOnTheScreen();
 });
 
-test('a second tap on Close while the sheet fades stays on the Workshop', async () => {
+test('a double tap on Close stays on the Workshop', async () => {
   await renderSettings();
-  const { onClick } = getControl('button', 'Close').props;
-  await pressButton('Close');
 
-  act(() => onClick({ currentTarget: null, target: null }));
-  await flushPromises();
+  await doubleTapButton('Close');
 
   expect(screen).toHavePathname('/workshop');
 });

@@ -138,6 +138,18 @@ describe('history', () => {
     expect(screen).toHavePathname('/piece/bowl');
   });
 
+  test('a link on that piece asks before it dismisses the edited jar', async () => {
+    await renderJar(usedJar.saveStep('bowl', 'bind', { hours: 1 }));
+    await fillFields({ Label: 'Unsaved' });
+    await pressButton(/^Tea bowl/);
+
+    await pressButton('Set wage');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    await pressButton('Discard');
+
+    expect(screen).toHavePathname('/workshop');
+  });
+
   test('a long history renders only the rows near the screen', async () => {
     let fixture = unusedJar;
     for (let index = 0; index < 500; index += 1) {
