@@ -20,7 +20,9 @@ export function NumberInput({ value, isMoney, ...props }: NumberInputProps): Rea
   return (
     <Input
       inputMode="decimal"
-      selectTextOnFocus
+      // Off once typing starts: Android also selects on the first layout of a focused input,
+      // and the next digit would then replace the ones before it.
+      selectTextOnFocus={typeof value === 'number'}
       prefix={isMoney ? currencySymbol : undefined}
       value={typeof value === 'number' ? formatValue(value) : (value ?? '')}
       {...props}
