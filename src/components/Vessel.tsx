@@ -1,5 +1,5 @@
 import { memo, useId, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, Ellipse, RadialGradient, Stop, SvgXml } from 'react-native-svg';
 
 import type { SeamFinish } from '@/domain/progress';
@@ -14,6 +14,7 @@ interface VesselProps {
 }
 
 const ASPECT_RATIO = 200 / 160;
+const SHORT_SCREEN_HEIGHT = 640;
 
 /** React's ids contain characters that `url(#…)` does not accept. */
 export function useSvgId(): string {
@@ -51,9 +52,11 @@ export function Glow({ children }: { children: ReactNode }): ReactElement {
 }
 
 export function VesselHero(props: Omit<VesselProps, 'width'>): ReactElement {
+  // Smaller on a short screen, where it would push an empty state's buttons out of view.
+  const width = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 168 : 224;
   return (
     <Glow>
-      <Vessel {...props} width={224} />
+      <Vessel {...props} width={width} />
     </Glow>
   );
 }

@@ -41,6 +41,7 @@ export function Dialog({
           <ScrollView
             // Focusable, so that a keyboard can scroll a long message.
             tabIndex={0}
+            persistentScrollbar
             contentContainerStyle={styles.body}
             alwaysBounceVertical={false}
           >

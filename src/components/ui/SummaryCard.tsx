@@ -44,6 +44,9 @@ export function SummaryCard({
   );
 }
 
+/** Beside its figure, a longer title would be a tall, narrow column. */
+const LONG_TITLE_LENGTH = 32;
+
 export function SummaryHeadline({
   title,
   figure,
@@ -51,10 +54,10 @@ export function SummaryHeadline({
   title: string;
   figure?: string;
 }): ReactElement {
-  const isCompact = useIsCompact();
+  const isStacked = useIsCompact() || title.length > LONG_TITLE_LENGTH;
   return (
     <SplitRow align="flex-start">
-      <Text variant="rowTitle" style={isCompact ? styles.fullWidthTitle : styles.title}>
+      <Text variant="rowTitle" style={isStacked ? styles.fullWidthTitle : styles.title}>
         {title}
       </Text>
       {figure ? <Text variant="figure">{figure}</Text> : null}

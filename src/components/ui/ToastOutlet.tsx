@@ -77,6 +77,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: 52,
