@@ -55,18 +55,18 @@ describe('money', () => {
 
 describe('quantities', () => {
   it.each([
-    [2, '2 g'],
-    [0.02, '0.02 g'],
-    [0.0001, '0.0001 g'],
-    [1500, '1,500 g'],
+    [2, '2\u00a0g'],
+    [0.02, '0.02\u00a0g'],
+    [0.0001, '0.0001\u00a0g'],
+    [1500, '1,500\u00a0g'],
   ])('shows %d as %s', (quantity, expectedText) => {
     expect(formatter.formatQuantity(quantity, 'g')).toBe(expectedText);
   });
 
   it.each([
-    [0.3, '+0.3 g'],
-    [-0.05, '−0.05 g'],
-    [0, '0 g'],
+    [0.3, '+0.3\u00a0g'],
+    [-0.05, '−0.05\u00a0g'],
+    [0, '0\u00a0g'],
   ])('shows a change of %d as %s', (delta, expectedText) => {
     expect(formatter.formatQuantityChange(delta, 'g')).toBe(expectedText);
   });

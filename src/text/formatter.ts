@@ -27,7 +27,7 @@ export interface Formatter {
   formatMoney(amount: number): string;
   /** A formatter for a column of `amounts`, which shows decimals on all of them or on none. */
   createColumnFormatter(amounts: readonly number[]): (amount: number) => string;
-  /** `0.5 g` */
+  /** `0.5 g`, with a no-break space. */
   formatQuantity(quantity: number, unit: Unit): string;
   /** `+0.3 g`, `−0.05 g` */
   formatQuantityChange(delta: number, unit: Unit): string;
@@ -84,7 +84,7 @@ export function createFormatter(locale: DeviceLocale, currency: Currency): Forma
   }
 
   function formatQuantity(quantity: number, unit: Unit): string {
-    return `${formatNumber(quantity)} ${unit}`;
+    return `${formatNumber(quantity)}\u00a0${unit}`;
   }
 
   function formatTime(date: Date): string {

@@ -5,9 +5,9 @@ export function joinDetails(...phrases: Phrase[]): string {
   return phrases.filter(Boolean).join(' · ');
 }
 
-/** The same as one sentence for a screen reader, which would pronounce the dots. */
+/** The same as one plainly spaced sentence for a screen reader, which would pronounce the dots. */
 export function joinSpoken(...phrases: Phrase[]): string {
-  return phrases.filter(Boolean).join(', ').replaceAll(' · ', ', ');
+  return phrases.filter(Boolean).join(', ').replaceAll(' · ', ', ').replaceAll('\u00a0', ' ');
 }
 
 export function createOptions<Value extends string>(
