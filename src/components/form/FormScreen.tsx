@@ -32,7 +32,7 @@ export function FormActions<Values extends FieldValues, Output>({
   return (
     <>
       {form.saveErrorMessage ? <Notice tone="error" message={form.saveErrorMessage} /> : null}
-      <EqualColumns minimumWidth={60}>
+      <EqualColumns minimumWidth={90}>
         {secondaryAction}
         <Button variant="primary" title="Save" onPress={onSave} />
       </EqualColumns>

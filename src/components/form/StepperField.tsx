@@ -70,7 +70,7 @@ export function StepperField<Values extends FieldValues, Output>({
             </Text>
           ) : null}
         </Column>
-        <Row gap="xs">
+        <Row gap="xs" style={{ marginLeft: 'auto' }}>
           <IconButton
             variant="inset"
             icon="remove"

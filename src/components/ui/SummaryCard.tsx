@@ -60,7 +60,11 @@ export function SummaryHeadline({
       <Text variant="rowTitle" style={isStacked ? styles.fullWidthTitle : styles.title}>
         {title}
       </Text>
-      {figure ? <Text variant="figure">{figure}</Text> : null}
+      {figure ? (
+        <Text variant="figure" style={styles.figure}>
+          {figure}
+        </Text>
+      ) : null}
     </SplitRow>
   );
 }
@@ -69,5 +73,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md },
   inline: { flexDirection: 'row', alignItems: 'center' },
   title: { flexGrow: 1, flexBasis: '55%' },
+  figure: { marginLeft: 'auto' },
   fullWidthTitle: { flexBasis: '100%' },
 });

@@ -19,6 +19,7 @@ import {
   type OpenCure,
 } from '@/domain/curing';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { Formatter } from '@/text/formatter';
 import { STEP_LABELS } from '@/text/labels';
 import { joinSpoken } from '@/text/phrases';
@@ -46,6 +47,7 @@ interface CureRowProps {
 export function CureRow({ cure, now, actions }: CureRowProps): ReactElement {
   const router = useRouter();
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const { repair, step, dueAt } = cure;
   const { id, name } = repair.piece;
   const isReady = isDue(dueAt, now);
@@ -60,7 +62,7 @@ export function CureRow({ cure, now, actions }: CureRowProps): ReactElement {
         onPress={() => router.navigate(`/piece/${id}`)}
         style={styles.link}
       >
-        <PieceThumbnail repair={repair} size={48} />
+        {!isCompact && <PieceThumbnail repair={repair} size={48} />}
         <Column grow gap="xxs">
           <Text variant="button">{name}</Text>
           <Text variant="secondary" color="secondary">
@@ -84,7 +86,7 @@ export function CureRow({ cure, now, actions }: CureRowProps): ReactElement {
         <Chevron />
       </Touchable>
       {isReady && (
-        <EqualColumns minimumWidth={122}>
+        <EqualColumns>
           {planTakeOut(cure) && (
             <Button
               variant="tinted"
