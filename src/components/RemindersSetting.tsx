@@ -10,13 +10,10 @@ import { Icon } from './ui/Icon';
 import { Notice } from './ui/Notice';
 import { SwitchRow } from './ui/SwitchRow';
 
-/** Shown while reminders are switched on but the phone blocks them. */
 export function RemindersDeniedNotice(): ReactElement | null {
   const { device } = useServices();
-  const isBlocked = useLedgerState(
-    (state) => state.ledger.settings.remindersOn && state.reminderPermission === 'denied',
-  );
-  if (!isBlocked) return null;
+  const isDenied = useLedgerState((state) => state.reminderPermission === 'denied');
+  if (!isDenied) return null;
   return (
     <Notice
       tone="warning"
