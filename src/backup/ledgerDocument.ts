@@ -14,7 +14,7 @@ import { BackupError } from './BackupError';
 
 export const LEDGER_ENTRY_NAME = 'ledger.json';
 
-const documentSchema = collectionsSchema.extend({
+const headerSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   createdAt: z.iso.datetime({ precision: 3 }),
 });
@@ -24,27 +24,32 @@ export interface LedgerDocument {
   ledger: Ledger;
 }
 
+function parseDocumentPart<Output>(schema: z.ZodType<Output>, value: unknown): Output {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  const detail = `${z.core.toDotPath(issue?.path ?? [])}: ${issue?.message}`;
+  throw new BackupError({ code: 'invalidLedger', detail });
+}
+
 function validateDocument(value: unknown): LedgerDocument {
   const version = versionSchema.safeParse(value);
   if (!version.success) throw new BackupError({ code: 'ledgerNotFound' });
   if (version.data.formatVersion > FORMAT_VERSION) throw new BackupError({ code: 'newerFormat' });
 
-  const document = documentSchema.safeParse(value);
-  if (!document.success) {
-    const [issue] = document.error.issues;
-    const detail = `${z.core.toDotPath(issue?.path ?? [])}: ${issue?.message}`;
-    throw new BackupError({ code: 'invalidLedger', detail });
-  }
+  // Parsed separately, because extending `collectionsSchema` would discard its compiled parser.
+  const collections = parseDocumentPart(collectionsSchema, value);
+  const { createdAt } = parseDocumentPart(headerSchema, value);
 
   let ledger: Ledger;
   try {
-    ledger = assembleLedger(document.data);
+    ledger = assembleLedger(collections);
   } catch (error) {
     const detail = error instanceof Error ? error.message : String(error);
     throw new BackupError({ code: 'invalidLedger', detail });
   }
-  assertConsistency(ledger, document.data);
-  return { createdAt: document.data.createdAt, ledger };
+  assertConsistency(ledger, collections);
+  return { createdAt, ledger };
 }
 
 /** Throws the BackupError that a restore of the result would throw. */

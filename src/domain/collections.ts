@@ -19,14 +19,20 @@ import {
 /** The version of the stored and backed-up collections. See docs/data-formats.md. */
 export const FORMAT_VERSION = 1;
 
-export const collectionsSchema = z.object({
-  pieces: z.array(pieceSchema),
-  steps: z.array(stepSchema),
-  materialLines: z.array(materialLineSchema),
-  jars: z.array(jarSchema),
-  stockAdjustments: z.array(stockAdjustmentSchema),
-  settings: settingsSchema,
-});
+/**
+ * Compiled, because every launch validates every row, and without a JIT zod's interpreted parser
+ * takes several times longer. It accepts the same input and reports the same issues.
+ */
+export const collectionsSchema = z.compile(
+  z.object({
+    pieces: z.array(pieceSchema),
+    steps: z.array(stepSchema),
+    materialLines: z.array(materialLineSchema),
+    jars: z.array(jarSchema),
+    stockAdjustments: z.array(stockAdjustmentSchema),
+    settings: settingsSchema,
+  }),
+);
 
 /** The ledger as it is stored: one flat array of rows per collection. */
 export type Collections = z.infer<typeof collectionsSchema>;
