@@ -38,17 +38,17 @@ export async function createBackup(
     archiveSize += bytes.length;
     assertWithinLimit('archiveBytes', archiveSize);
     output.write(bytes);
-  });
+  }, checkpoint);
 
   try {
-    zip.addEntry(LEDGER_ENTRY_NAME, ledgerBytes);
+    await zip.addEntry(LEDGER_ENTRY_NAME, ledgerBytes);
     let photoCount = 0;
     for (const photoPath of photoPaths) {
       await checkpoint(1);
       const bytes = await photoStorage.readPhoto(photoPath);
       if (bytes === null) continue;
       assertWithinLimit('photoBytes', bytes.length);
-      zip.addEntry(photoPath, bytes);
+      await zip.addEntry(photoPath, bytes);
       photoCount += 1;
     }
     await checkpoint();
