@@ -3,7 +3,7 @@ import Big from 'big.js';
 import { compareStrings } from './collectionUtils';
 import { calculateRepairCost, sumLineCosts } from './cost';
 import { roundHalfUp } from './decimal';
-import { listJarUsages } from './jarUsage';
+import { getLastUsedAtByJarId } from './jarUsage';
 import { findJar, listStepLines } from './ledger';
 import { LIMITS } from './limits';
 import type { Jar, Ledger, Metal, Repair } from './schema';
@@ -21,12 +21,10 @@ export function rankMetalJars(
   { repairs, jars }: Pick<Ledger, 'repairs' | 'jars'>,
   metal: Metal,
 ): Jar[] {
-  const getLastUsedAt = (jar: Jar): string =>
-    listJarUsages(repairs, jar.id).reduce((latest, { at }) => (at > latest ? at : latest), '');
-
+  const lastUsedAtByJarId = getLastUsedAtByJarId(repairs);
   return jars
     .filter((jar) => jar.material === metal && !jar.archived)
-    .map((jar) => ({ jar, lastUsedAt: getLastUsedAt(jar) }))
+    .map((jar) => ({ jar, lastUsedAt: lastUsedAtByJarId.get(jar.id) ?? '' }))
     .reverse()
     .sort(
       (left, right) =>

@@ -41,13 +41,27 @@ const groupUsagesByJarId = memoizeByIdentity((repairs: readonly Repair[]) =>
   groupBy(repairs.flatMap(listRepairUsages), (usage) => usage.line.jarId),
 );
 
-export function listJarUsages(repairs: readonly Repair[], jarId: string): readonly JarUsage[] {
+function listJarUsages(repairs: readonly Repair[], jarId: string): readonly JarUsage[] {
   return groupUsagesByJarId(repairs).get(jarId) ?? [];
 }
 
 export function isJarUsed(repairs: readonly Repair[], jarId: string): boolean {
   return listJarUsages(repairs, jarId).length > 0;
 }
+
+/** The `createdAt` of each jar's latest line, by jar id. An unused jar has no entry. */
+export const getLastUsedAtByJarId = memoizeByIdentity(
+  (repairs: readonly Repair[]): ReadonlyMap<string, string> => {
+    const lastUsedAtByJarId = new Map<string, string>();
+    for (const repair of repairs) {
+      for (const { jarId, createdAt } of repair.materialLines) {
+        if (createdAt > (lastUsedAtByJarId.get(jarId) ?? ''))
+          lastUsedAtByJarId.set(jarId, createdAt);
+      }
+    }
+    return lastUsedAtByJarId;
+  },
+);
 
 /** Every line and adjustment of a jar, newest first. */
 export function listJarHistory(
