@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { registerApp } from '@/registerApp';
 
+import { keepCoveredScreensLaidOut } from './preview/coveredScreens';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { simulateFontScale } from './preview/fontScale';
 import { parsePreviewParameters } from './preview/parameters';
@@ -9,6 +10,7 @@ import { simulateSafeAreaInsets } from './preview/safeAreaInsets';
 
 async function startPreview(): Promise<void> {
   const parameters = parsePreviewParameters(window.location.search);
+  keepCoveredScreensLaidOut();
   if (parameters.insets) simulateSafeAreaInsets();
   if (parameters.fontScale !== undefined) simulateFontScale(parameters.fontScale);
   registerApp(await createPreviewServices(parameters));
