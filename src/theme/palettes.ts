@@ -9,6 +9,7 @@ export type Palette = Record<
   | TextColor
   | `${Tone}Tint`
   | 'background'
+  | 'clearBackground'
   | 'card'
   | 'inset'
   | 'raised'
@@ -43,6 +44,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
   light: {
     ...SHARED_COLORS,
     background: '#F7F5F0',
+    clearBackground: '#F7F5F000',
     card: '#FFFFFF',
     inset: '#F0EDE6',
     raised: '#FFFFFF',
@@ -72,6 +74,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
   dark: {
     ...SHARED_COLORS,
     background: '#0B0B0C',
+    clearBackground: '#0B0B0C00',
     card: '#161619',
     inset: '#1E1E22',
     raised: '#34343A',

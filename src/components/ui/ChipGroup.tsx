@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { radius, spacing } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/useTheme';
@@ -7,6 +7,9 @@ import { createStylesHook } from '@/theme/useTheme';
 import type { RadioGroupProps } from './SegmentedControl';
 import { RadioButton } from './RadioButton';
 import { Text } from './Text';
+
+/** Keeps a chip that wraps alone from stretching across its line. */
+const MAXIMUM_CHIP_WIDTH = 120;
 
 /** A radio group that wraps, for more options than a segmented control holds. */
 export function ChipGroup<Value>({
@@ -16,6 +19,7 @@ export function ChipGroup<Value>({
   onChange,
 }: RadioGroupProps<Value>): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -26,7 +30,7 @@ export function ChipGroup<Value>({
             label={option.label}
             isSelected={isSelected}
             onSelect={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, { maxWidth: MAXIMUM_CHIP_WIDTH * fontScale }]}
           >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
               <Text variant="label" color={isSelected ? 'gold' : 'secondary'} align="center">

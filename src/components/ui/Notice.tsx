@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useIsCompact } from '@/hooks/useIsCompact';
 import type { Tone } from '@/theme/palettes';
 import { radius, spacing, TOUCH_TARGET } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -19,6 +18,9 @@ interface NoticeProps {
   action?: { title: string; onPress: () => void };
 }
 
+/** With less room than this, the action moves below the message. */
+const MINIMUM_MESSAGE_WIDTH = 180;
+
 /** A tinted banner. One with the error tone is announced. */
 export function Notice({
   message,
@@ -27,18 +29,12 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
-  const isCompact = useIsCompact();
+  const { fontScale } = useWindowDimensions();
   const isError = tone === 'error';
   useAnnouncement(isError ? message : undefined);
   return (
-    <View
-      style={[
-        styles.notice,
-        !isCompact && styles.inline,
-        { backgroundColor: colors[`${tone}Tint`] },
-      ]}
-    >
-      <Row grow={!isCompact} style={styles.message}>
+    <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <Row style={[styles.message, { flexBasis: MINIMUM_MESSAGE_WIDTH * fontScale }]}>
         <Icon name={icon} size={18} color={tone} />
         <Text
           role={isError ? 'alert' : undefined}
@@ -55,11 +51,14 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: {
-    justifyContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     minHeight: TOUCH_TARGET,
     borderRadius: radius.md,
     paddingHorizontal: spacing.md,
   },
-  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  message: { paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
 });

@@ -1,4 +1,5 @@
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -30,7 +31,7 @@ interface TabBarProps extends BottomTabBarProps {
 
 export function TabBar({ state, navigation, insets, onHeightChange }: TabBarProps): ReactElement {
   const styles = useStyles();
-  const { scheme } = useTheme();
+  const { scheme, colors } = useTheme();
   const selectedIndex = state.index;
   const highlightIndex = useDerivedValue(() => withSpring(selectedIndex, motion.spring));
   const highlightPosition = useAnimatedStyle(() => ({
@@ -44,6 +45,14 @@ export function TabBar({ state, navigation, insets, onHeightChange }: TabBarProp
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(bottomGap, spacing.md) }]}
     >
+      {/* Without a blur to show it through, content fades out below the bar. */}
+      {!HAS_BLUR && (
+        <LinearGradient
+          colors={[colors.clearBackground, colors.background]}
+          locations={[0, 0.7]}
+          style={styles.fade}
+        />
+      )}
       <View style={styles.pill}>
         <View style={styles.surface}>
           {HAS_BLUR && <BlurView tint={scheme} intensity={60} style={StyleSheet.absoluteFill} />}
@@ -83,12 +92,14 @@ export function TabBar({ state, navigation, insets, onHeightChange }: TabBarProp
 const useStyles = createStylesHook((colors) => ({
   container: {
     position: 'absolute',
-    left: SIDE_MARGIN,
-    right: SIDE_MARGIN,
+    left: 0,
+    right: 0,
     bottom: 0,
     alignItems: 'center',
+    paddingHorizontal: SIDE_MARGIN,
     pointerEvents: 'box-none',
   },
+  fade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   pill: {
     width: '100%',
     maxWidth: 420,
