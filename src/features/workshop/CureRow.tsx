@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PieceThumbnail } from '@/components/Thumbnail';
@@ -26,7 +26,7 @@ import { joinSpoken } from '@/text/phrases';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
-import type { CuringBoxActions } from './useCuringBoxActions';
+import { useCuringBoxActions } from './useCuringBoxActions';
 
 function describeTimeLeft(dueAt: string, now: Date, { formatTime, formatDate }: Formatter): string {
   const dueDate = new Date(dueAt);
@@ -41,11 +41,12 @@ function describeTimeLeft(dueAt: string, now: Date, { formatTime, formatDate }: 
 interface CureRowProps {
   cure: OpenCure;
   now: Date;
-  actions: CuringBoxActions;
 }
 
-export function CureRow({ cure, now, actions }: CureRowProps): ReactElement {
+/** Memoised, because the Workshop tab stays mounted and renders again after every save. */
+export const CureRow = memo(function CureRow({ cure, now }: CureRowProps): ReactElement {
   const router = useRouter();
+  const actions = useCuringBoxActions();
   const { colors } = useTheme();
   const isCompact = useIsCompact();
   const { repair, step, dueAt } = cure;
@@ -106,7 +107,7 @@ export function CureRow({ cure, now, actions }: CureRowProps): ReactElement {
       )}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },

@@ -76,7 +76,7 @@ export function WorkshopScreen(): ReactElement {
         keyExtractor={(cure) => cure.step.id}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === cures.length - 1}>
-            <CureRow cure={item} now={now} actions={actions} />
+            <CureRow cure={item} now={now} />
           </CardSegment>
         )}
         ListHeaderComponent={

@@ -11,7 +11,7 @@ import { useShowToast } from '@/hooks/useShowToast';
 import type { Toast } from '@/state/toastStore';
 import { formatCount } from '@/text/formatter';
 
-export interface CuringBoxActions {
+interface CuringBoxActions {
   takeOut: (cures: readonly OpenCure[]) => Promise<void>;
   addOneMoreDay: (cure: OpenCure) => Promise<void>;
 }
