@@ -9,7 +9,7 @@ export const TOUCH_TARGET = 44;
 export const PRESSED_OPACITY = 0.85;
 export const DISABLED_OPACITY = 0.45;
 /** Keeps lines readable on a tablet. */
-export const MAXIMUM_CONTENT_WIDTH = 640;
+const MAXIMUM_CONTENT_WIDTH = 640;
 
 export const motion = {
   quick: { duration: 180 },
