@@ -9,6 +9,6 @@ export function useShowToast(): (toast: Toast) => void {
   return (toast) => {
     playHaptic(toast.tone);
     AccessibilityInfo.announceForAccessibility(toast.message);
-    store.setState({ toast });
+    store.setState({ toast, shownAtMs: performance.now() });
   };
 }

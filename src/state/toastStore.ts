@@ -9,6 +9,8 @@ export interface Toast {
 
 interface ToastState {
   toast: Toast | null;
+  /** The `performance.now()` at which `toast` appeared. */
+  shownAtMs: number;
   /** Every focused screen and open sheet, in order of appearance. The last shows the toast. */
   outletIds: readonly string[];
 }
@@ -16,7 +18,7 @@ interface ToastState {
 export type ToastStore = StoreApi<ToastState>;
 
 export function createToastStore(): ToastStore {
-  return createStore<ToastState>(() => ({ toast: null, outletIds: [] }));
+  return createStore<ToastState>(() => ({ toast: null, shownAtMs: 0, outletIds: [] }));
 }
 
 export const ToastStoreContext = createContext<ToastStore | null>(null);

@@ -160,6 +160,29 @@ describe('actions', () => {
     expect(screen.getByText('Bowl taken out')).toBeOnTheScreen();
   });
 
+  test('a double tap does not take out the piece that moves up the list', async () => {
+    await renderWorkshop(
+      createCuringFixture({ Bowl: '2027-01-01T09:00', Cup: '2027-01-02T09:00' }),
+    );
+
+    await pressButton('Take out, Bowl');
+    await pressButton('Take out, Cup');
+
+    expect(listCuringNames()).toEqual(['Cup']);
+  });
+
+  test('pieces can be taken out one after another', async () => {
+    await renderWorkshop(
+      createCuringFixture({ Bowl: '2027-01-01T09:00', Cup: '2027-01-02T09:00' }),
+    );
+
+    await pressButton('Take out, Bowl');
+    await advanceTime(500);
+    await pressButton('Take out, Cup');
+
+    expect(screen.getByText('Nothing is curing')).toBeOnTheScreen();
+  });
+
   test('"One more day" makes an overdue cure due tomorrow', async () => {
     const { getFillStep } = await renderWorkshop();
 

@@ -8,7 +8,7 @@ import {
 import type { OpenCure } from '@/domain/curing';
 import { useRunCommand } from '@/hooks/useRunCommand';
 import { useShowToast } from '@/hooks/useShowToast';
-import type { Toast } from '@/state/toastStore';
+import { useToastStore, type Toast } from '@/state/toastStore';
 import { formatCount } from '@/text/formatter';
 
 interface CuringBoxActions {
@@ -16,12 +16,19 @@ interface CuringBoxActions {
   addOneMoreDay: (cure: OpenCure) => Promise<void>;
 }
 
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 /** Each action is one tap, with Undo in its toast. */
 export function useCuringBoxActions(): CuringBoxActions {
   const runCommand = useRunCommand();
   const showToast = useShowToast();
+  const toastStore = useToastStore();
 
   async function applyWithUndo(changes: readonly CureChange[], message: string): Promise<void> {
+    // An action moves the next row's button under the finger, where a double tap would press it.
+    const { toast, shownAtMs } = toastStore.getState();
+    if (toast?.action && performance.now() - shownAtMs < DOUBLE_TAP_INTERVAL_MS) return;
+
     if (changes.length === 0 || !(await runCommand(applyCureChanges, changes))) return;
     const undoAction: Toast['action'] = {
       label: 'Undo',
