@@ -44,8 +44,8 @@ export async function createBackup(
     await zip.addEntry(LEDGER_ENTRY_NAME, ledgerBytes);
     let photoCount = 0;
     for (const photoPath of photoPaths) {
-      await checkpoint(1);
       const bytes = await photoStorage.readPhoto(photoPath);
+      await checkpoint(1);
       if (bytes === null) continue;
       assertWithinLimit('photoBytes', bytes.length);
       await zip.addEntry(photoPath, bytes);
