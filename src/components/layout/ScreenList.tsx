@@ -16,6 +16,9 @@ interface ScreenListProps<Item> extends FlashListProps<Item> {
 /** FlashList would otherwise keep the old first row in view when a new one is added above it. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+/** Rows mounted beyond the screen cost every filter tap; this is about one card. */
+const DRAW_DISTANCE = 120;
+
 /** A virtualised list that fills a Screen. */
 export function ScreenList<Item>({ hasFields, ...props }: ScreenListProps<Item>): ReactElement {
   const { onScroll, bottomPadding } = use(ScreenContext);
@@ -23,6 +26,7 @@ export function ScreenList<Item>({ hasFields, ...props }: ScreenListProps<Item>)
     <View style={[contentColumn, { flex: 1 }]}>
       <FlashList
         onScroll={onScroll}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={hasFields ? 'interactive' : 'on-drag'}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

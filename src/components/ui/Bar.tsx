@@ -16,10 +16,16 @@ interface BarProps {
   /** The position, from 0 to 1, of an upright reference mark. */
   markerFraction?: number;
   height?: number;
+  /** Grows from nothing when it appears. Every bar animates a later change. */
+  growsOnMount?: boolean;
 }
 
-function GrowingSegment({ fraction, color }: BarSegment): ReactElement {
-  const width = useSharedValue(0);
+function GrowingSegment({
+  fraction,
+  color,
+  growsOnMount,
+}: BarSegment & Pick<BarProps, 'growsOnMount'>): ReactElement {
+  const width = useSharedValue(growsOnMount ? 0 : fraction * 100);
   useEffect(() => {
     width.set(withTiming(fraction * 100, motion.slow));
   }, [fraction, width]);
@@ -28,13 +34,18 @@ function GrowingSegment({ fraction, color }: BarSegment): ReactElement {
 }
 
 /** Decorative: the figures that it draws always stand beside it as text. */
-export function Bar({ segments, markerFraction, height = 5 }: BarProps): ReactElement {
+export function Bar({
+  segments,
+  markerFraction,
+  height = 5,
+  growsOnMount,
+}: BarProps): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden>
       <View style={[styles.track, { height }]}>
         {segments.map((segment, index) => (
-          <GrowingSegment key={index} {...segment} />
+          <GrowingSegment key={index} {...segment} growsOnMount={growsOnMount} />
         ))}
       </View>
       {markerFraction !== undefined && (

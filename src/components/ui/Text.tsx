@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { TextColor } from '@/theme/palettes';
 import {
@@ -16,8 +16,14 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-/** Shrinks inside a row, so that long text wraps instead of overflowing. */
-const WRAPPING_STYLE = { flexShrink: 1, minWidth: 0 };
+const variantStyles = StyleSheet.create(typography);
+
+const styles = StyleSheet.create({
+  // Shrinks inside a row, so that long text wraps instead of overflowing.
+  wrapping: { flexShrink: 1, minWidth: 0 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
 
 /** The content width of a card on the narrowest phone. */
 const NARROWEST_LINE_WIDTH = 254;
@@ -41,9 +47,10 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={getFontScaleLimit(variant, props.children)}
       style={[
-        typography[variant],
-        WRAPPING_STYLE,
-        { color: colors[color], textAlign: align },
+        variantStyles[variant],
+        styles.wrapping,
+        align && styles[align],
+        { color: colors[color] },
         style,
       ]}
       {...props}
