@@ -35,6 +35,11 @@ const getSearchText = memoizeByIdentity((repair: Repair): string => {
   return normalizeSearchText([repair.piece.name, repair.piece.owner, ...notes].join('\n'));
 });
 
+/** Normalises the text of `repairs` ahead of the first `searchRepairs`. */
+export function prepareSearch(repairs: readonly Repair[]): void {
+  repairs.forEach((repair) => getSearchText(repair));
+}
+
 /** The repairs whose name, owner and notes together contain every word of `query`. */
 export function searchRepairs(repairs: readonly Repair[], query: string): readonly Repair[] {
   const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
