@@ -56,12 +56,7 @@ export function AdjustStockSheet({ jar, onClose }: AdjustStockSheetProps): React
     >
       <Card gap="lg">
         <NumberField control={form.control} name="stock" label="New amount" suffix={jar.unit} />
-        <TextField
-          control={form.control}
-          name="reason"
-          label="Reason"
-          placeholder="Weighed it, spilled some…"
-        />
+        <TextField control={form.control} name="reason" label="Reason" placeholder="e.g. Spilled" />
       </Card>
     </FormSheet>
   );

@@ -39,9 +39,9 @@ export function Dialog({
         <Scrim />
         <View style={styles.card} onAccessibilityEscape={onCancel}>
           <ScrollView
+            persistentScrollbar
             // Focusable, so that a keyboard can scroll a long message.
             tabIndex={0}
-            persistentScrollbar
             contentContainerStyle={styles.body}
             alwaysBounceVertical={false}
           >

@@ -41,7 +41,7 @@ export function JarFormFields({ form, jar }: JarFormFieldsProps): ReactElement {
 
   return (
     <Card gap="lg">
-      <TextField control={control} name="label" label="Label" placeholder="What the jar says" />
+      <TextField control={control} name="label" label="Label" placeholder="e.g. Keshifun" />
       {isLocked ? (
         <EqualColumns gap="md" minimumWidth={120}>
           <LockedField title="Material" value={MATERIAL_LABELS[material]} />
