@@ -30,7 +30,10 @@ test.describe('the layout checks report', () => {
   });
 
   test('a number field that hides digits', async ({ page }) => {
-    await setBody(page, '<input aria-label="Fee" inputmode="decimal" size="2" value="12345678">');
+    await setBody(
+      page,
+      '<input aria-label="Fee" inputmode="decimal" style="width: 20px" value="12345678">',
+    );
     expect(await findClippedNumbers(page)).toEqual(['Fee clips "12345678"']);
   });
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { updateSettings } from '@/domain/commands/settings';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useRunCommand } from '@/hooks/useRunCommand';
 import { useServices } from '@/services/ServicesContext';
 import { useLedger, useLedgerState, useLedgerStore } from '@/state/LedgerStoreContext';
@@ -27,6 +28,7 @@ export function RemindersDeniedNotice(): ReactElement | null {
 export function RemindersSetting(): ReactElement {
   const store = useLedgerStore();
   const runCommand = useRunCommand();
+  const isCompact = useIsCompact();
   const remindersOn = useLedger((ledger) => ledger.settings.remindersOn);
 
   async function setRemindersOn(isOn: boolean): Promise<void> {
@@ -37,7 +39,7 @@ export function RemindersSetting(): ReactElement {
   return (
     <ListCard>
       <SwitchRow
-        leading={<Icon name="notifications-outline" size={22} color="gold" />}
+        leading={!isCompact && <Icon name="notifications-outline" size={22} color="gold" />}
         title="Reminders"
         subtitle="When a piece is ready to come out"
         value={remindersOn}
