@@ -1,5 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
+import { listLedgerPhotoPaths } from '@/domain/ledger';
 import type { Ledger } from '@/domain/schema';
 import type { ShareableFile } from '@/services/files';
 import type { Services } from '@/services/services';
@@ -7,7 +8,6 @@ import type { Services } from '@/services/services';
 import { assertWithinLimit } from './BackupError';
 import { createCheckpoint, type TaskOptions } from './checkpoint';
 import { encodeLedgerDocument, LEDGER_ENTRY_NAME } from './ledgerDocument';
-import { listLedgerPhotoPaths } from './photoPaths';
 import { createZipWriter } from './zip/zipWriter';
 
 export interface PreparedBackup {

@@ -1,10 +1,10 @@
+import { listLedgerPhotoPaths } from '@/domain/ledger';
 import type { InputFile, PickedFile } from '@/services/files';
 import type { PhotoStorage } from '@/services/photos';
 
 import { assertWithinLimit, BackupError } from './BackupError';
 import { createCheckpoint, type Checkpoint, type TaskOptions } from './checkpoint';
 import { decodeLedgerDocument, LEDGER_ENTRY_NAME, type LedgerDocument } from './ledgerDocument';
-import { listLedgerPhotoPaths } from './photoPaths';
 import { listZipEntries, type ZipEntry } from './zip/centralDirectory';
 import { readZipEntry } from './zip/readZipEntry';
 

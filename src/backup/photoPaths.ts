@@ -1,9 +1,4 @@
-import { listPhotoPaths } from '@/domain/ledger';
 import { STEP_KINDS, type Ledger, type Repair } from '@/domain/schema';
-
-export function listLedgerPhotoPaths(ledger: Ledger): string[] {
-  return [...new Set(ledger.repairs.flatMap(listPhotoPaths))];
-}
 
 /** `newPaths` maps a current path to its replacement. Other paths are unchanged. */
 export function replacePhotoPaths(ledger: Ledger, newPaths: ReadonlyMap<string, string>): Ledger {

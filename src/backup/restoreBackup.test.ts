@@ -1,4 +1,4 @@
-import { createEmptyLedger } from '@/domain/ledger';
+import { createEmptyLedger, listLedgerPhotoPaths } from '@/domain/ledger';
 import type { Ledger } from '@/domain/schema';
 import { createPagedRepository } from '@/storage/pagedRepository';
 
@@ -14,7 +14,6 @@ import {
   openArchive,
   restoreArchive,
 } from '../../test/backupSupport';
-import { listLedgerPhotoPaths } from './photoPaths';
 import { restoreBackup } from './restoreBackup';
 
 const ledger = attachSixPhotos(createSampleLedger());

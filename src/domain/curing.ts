@@ -104,9 +104,13 @@ export const listOpenCures = memoizeByIdentity((repairs: readonly Repair[]): rea
   listActiveRepairs(repairs).flatMap(listRepairCures).sort(compareByDueAt),
 );
 
+export function filterCuresDueBy(cures: readonly OpenCure[], deadline: Date): OpenCure[] {
+  const deadlineAt = deadline.toISOString();
+  return cures.filter((cure) => cure.dueAt <= deadlineAt);
+}
+
 /** Counts each piece once, however many of its steps are curing. */
 export function countPiecesDueBy(repairs: readonly Repair[], deadline: Date): number {
-  const deadlineAt = deadline.toISOString();
-  const dueCures = listOpenCures(repairs).filter((cure) => cure.dueAt <= deadlineAt);
+  const dueCures = filterCuresDueBy(listOpenCures(repairs), deadline);
   return new Set(dueCures.map((cure) => cure.repair)).size;
 }

@@ -1,6 +1,6 @@
 import { compareStrings, groupBy } from './collectionUtils';
 import { roundHalfUp, sumDecimals } from './decimal';
-import { listSteps } from './ledger';
+import { listStepLines, listSteps } from './ledger';
 import { memoizeByIdentity } from './memoize';
 import type { Jar, Ledger, MaterialLine, Repair, StepKind, StockAdjustment } from './schema';
 import { groupAdjustmentsByJarId, isMetal } from './stock';
@@ -24,16 +24,14 @@ export interface MeasuredYield {
 
 const listRepairUsages = memoizeByIdentity((repair: Repair): JarUsage[] =>
   listSteps(repair).flatMap((step) =>
-    repair.materialLines
-      .filter((line) => line.stepId === step.id)
-      .map((line): JarUsage => ({
-        type: 'line',
-        id: line.id,
-        at: line.createdAt,
-        line,
-        repair,
-        stepKind: step.kind,
-      })),
+    listStepLines(repair, step.kind).map((line): JarUsage => ({
+      type: 'line',
+      id: line.id,
+      at: line.createdAt,
+      line,
+      repair,
+      stepKind: step.kind,
+    })),
   ),
 );
 

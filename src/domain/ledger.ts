@@ -50,3 +50,7 @@ export function listPhotoPaths(repair: Repair): string[] {
   const paths = [repair.piece.coverPhotoUri, ...listSteps(repair).map((step) => step.photoUri)];
   return paths.filter((path) => path !== null);
 }
+
+export function listLedgerPhotoPaths(ledger: Ledger): string[] {
+  return [...new Set(ledger.repairs.flatMap(listPhotoPaths))];
+}

@@ -1,4 +1,4 @@
-import { listPhotoPaths } from '@/domain/ledger';
+import { listLedgerPhotoPaths, listPhotoPaths } from '@/domain/ledger';
 import type { Ledger, Repair } from '@/domain/schema';
 import type { PhotoStorage } from '@/services/photos';
 
@@ -20,7 +20,7 @@ export async function deleteUnreferencedPhotos(
   candidatePaths: readonly string[],
 ): Promise<void> {
   if (candidatePaths.length === 0) return;
-  const referencedPaths = new Set(ledger.repairs.flatMap(listPhotoPaths));
+  const referencedPaths = new Set(listLedgerPhotoPaths(ledger));
   for (const path of candidatePaths) {
     if (!referencedPaths.has(path)) await photoStorage.deletePhoto(path).catch(() => undefined);
   }

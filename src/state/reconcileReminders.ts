@@ -1,5 +1,5 @@
 import type { ReminderAssignment } from '@/domain/commands/reminderIds';
-import { listOpenCures, type OpenCure } from '@/domain/curing';
+import { filterCuresDueBy, listOpenCures, type OpenCure } from '@/domain/curing';
 import type { Ledger } from '@/domain/schema';
 import type { Reminders, ScheduledReminder } from '@/services/reminders';
 
@@ -13,8 +13,7 @@ const MAXIMUM_SCHEDULED_COUNT = 60;
 function listExpectedCures(ledger: Ledger, now: Date): OpenCure[] {
   if (!ledger.settings.remindersOn) return [];
   const cures = listOpenCures(ledger.repairs);
-  const nowAt = now.toISOString();
-  const dueCount = cures.filter((cure) => cure.dueAt <= nowAt).length;
+  const dueCount = filterCuresDueBy(cures, now).length;
   return cures.slice(0, dueCount + MAXIMUM_SCHEDULED_COUNT);
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Backup } from '@/backup/openBackup';
-import { listLedgerPhotoPaths } from '@/backup/photoPaths';
+import { listLedgerPhotoPaths } from '@/domain/ledger';
 import type { Ledger } from '@/domain/schema';
 import { formatCount } from '@/text/formatter';
 

@@ -12,7 +12,7 @@ import { Column } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow, RowIcon } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/Section';
-import { isDue, listOpenCures } from '@/domain/curing';
+import { filterCuresDueBy, listOpenCures } from '@/domain/curing';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useLedger } from '@/state/LedgerStoreContext';
@@ -51,8 +51,8 @@ export function WorkshopScreen(): ReactElement {
   const [view, setView] = useState<'short' | 'all' | 'dueToday'>('short');
 
   const endOfToday = endOfDay(now);
-  const dueCures = allCures.filter((cure) => isDue(cure.dueAt, endOfToday));
-  const readyCures = dueCures.filter((cure) => isDue(cure.dueAt, now));
+  const dueCures = filterCuresDueBy(allCures, endOfToday);
+  const readyCures = filterCuresDueBy(dueCures, now);
   const cures = { short: allCures.slice(0, SHORT_LIST_LENGTH), all: allCures, dueToday: dueCures }[
     view
   ];
